@@ -1,0 +1,31 @@
+-- Up Migration
+
+-- A deleted user keeps a row in which every personal column is NULL.
+CREATE TABLE users (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  email text,
+  email_verified_at timestamptz,
+  password_hash text,
+  display_name text,
+  postal_code text,
+  country_code text NOT NULL DEFAULT 'US' CHECK (length(country_code) = 2),
+  home_lat double precision,
+  home_lng double precision,
+  active_charity_id bigint REFERENCES charities,
+  created_at timestamptz NOT NULL,
+  deleted_at timestamptz,
+  CHECK ((deleted_at IS NULL) = (email IS NOT NULL))
+);
+
+CREATE UNIQUE INDEX users_email ON users (lower(email));
+
+CREATE TABLE sessions (
+  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+  user_id bigint NOT NULL REFERENCES users,
+  token_hash bytea NOT NULL UNIQUE,
+  push_token text,
+  created_at timestamptz NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE INDEX sessions_user ON sessions (user_id);
