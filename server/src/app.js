@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import Fastify from 'fastify';
+import { createLogger } from './lib/logger.js';
+import { importModuleFiles } from './lib/modules.js';
+import { auditWrites } from './plugins/audit-log.js';
+import { requireAdmin, requireSupporter } from './plugins/authentication.js';
+import { handleError, handleUnknownRoute } from './plugins/error-handler.js';
+import { registerHostedPages } from './plugins/hosted-pages.js';
+import { registerOpenApi } from './plugins/openapi.js';
+import { registerValidation } from './plugins/validation.js';
+
+/**
+ * Builds the API. Each dependency becomes a property of `app`, so a route
+ * passes `app` where a service takes `{ pool, clock, … }`.
+ */
+export async function buildApp({
+  config,
+  pool,
+  clock,
+  paymentProvider,
+  mailer,
+  log = createLogger(config),
+}) {
+  const app = Fastify({
+    loggerInstance: log,
+    genReqId: () => randomUUID(),
+    trustProxy: config.trustedProxies || false,
+    frameworkErrors: handleError,
+    return503OnClosing: false,
+  });
+  app.decorate('config', config);
+  app.decorate('pool', pool);
+  app.decorate('clock', clock);
+  app.decorate('paymentProvider', paymentProvider);
+  app.decorate('mailer', mailer);
+
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  app.removeContentTypeParser('text/plain');
+  await registerValidation(app);
+  await registerHostedPages(app);
+  await registerOpenApi(app);
+
+  await app.register(async scope => {
+    await registerRoutes(scope, 'public-routes.js');
+  });
+  await app.register(async scope => {
+    requireSupporter(scope);
+    await registerRoutes(scope, 'routes.js');
+  });
+  await app.register(async scope => {
+    requireAdmin(scope);
+    auditWrites(scope);
+    await registerRoutes(scope, 'admin-routes.js');
+  });
+  return app;
+}
+
+async function registerRoutes(scope, fileName) {
+  for (const routeModule of await importModuleFiles(fileName)) {
+    await scope.register(routeModule.default);
+  }
+}

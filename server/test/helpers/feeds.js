@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { ADMIN, requestJson } from './requests.js';
+
+/** A feed row for a 40.00 purchase on `card` at the current time. */
+export function buildPurchase(app, { card, ...fields } = {}) {
+  return {
+    feedRef: `ch_${randomUUID()}`,
+    cardFingerprint: card?.fingerprint ?? 'fp_not_linked',
+    amountCents: 4000,
+    currency: 'USD',
+    occurredAt: app.clock.now().toISOString(),
+    ...fields,
+  };
+}
+
+/** A feed row that refunds `purchase`, in full unless `fields` has `amountCents`. */
+export function buildRefund(app, purchase, fields) {
+  return {
+    type: 'refund',
+    feedRef: `re_${randomUUID()}`,
+    originalFeedRef: purchase.feedRef,
+    amountCents: purchase.amountCents,
+    occurredAt: app.clock.now().toISOString(),
+    ...fields,
+  };
+}
+
+/** Uploads `transactions` as JSON and returns the import report. */
+export function importTransactions(app, merchant, transactions) {
+  return requestJson(app, ADMIN, `POST /feeds/${merchant.id}/transactions`, {
+    transactions,
+  });
+}
+
+/** Uploads one purchase, built from `fields`, and returns its feed row. */
+export async function importPurchase(app, merchant, fields) {
+  const purchase = buildPurchase(app, fields);
+  await importTransactions(app, merchant, [purchase]);
+  return purchase;
+}

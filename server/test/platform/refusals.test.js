@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTestApp } from '../helpers/app.js';
+import { ADMIN, sendRequest } from '../helpers/requests.js';
+
+const app = await createTestApp();
+
+test('refuses an unknown route with a code and a message', async () => {
+  const response = await sendRequest(app, null, 'GET /missing?token=secret');
+
+  assert.equal(response.statusCode, 404);
+  assert.deepEqual(response.json(), {
+    code: 'not_found',
+    message: 'Route GET /missing not found',
+  });
+});
+
+test('names the parameter, its range and the received value', async () => {
+  const response = await sendRequest(
+    app,
+    ADMIN,
+    'GET /admin/audit-log?limit=101',
+  );
+
+  assert.equal(response.statusCode, 400);
+  assert.deepEqual(response.json(), {
+    code: 'invalid_request',
+    message: 'limit must be between 1 and 100, received 101',
+  });
+});
+
+test('refuses a cursor that no page returned', async () => {
+  const response = await sendRequest(
+    app,
+    ADMIN,
+    'GET /admin/audit-log?cursor=abc',
+  );
+
+  assert.equal(
+    response.json().message,
+    'cursor must be the nextCursor of a previous page, received "abc"',
+  );
+});
