@@ -1,5 +1,53 @@
 -- Up Migration
 
+CREATE FUNCTION get_earth_radius_km() RETURNS float8
+LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN 6371.0088::float8;
+
+-- The haversine formula.
+CREATE FUNCTION get_distance_km(lat float8, lng float8, origin_lat float8, origin_lng float8)
+RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
+-- float8smaller, unlike least, returns NULL for a NULL origin.
+RETURN 2 * get_earth_radius_km() * asin(float8smaller(1, sqrt(
+  sin(radians(lat - origin_lat) / 2) ^ 2
+  + cos(radians(lat)) * cos(radians(origin_lat)) * sin(radians(lng - origin_lng) / 2) ^ 2
+)));
+
+-- Half the width, in degrees, of a circle's bounding box. A circle that contains a pole or
+-- crosses the antimeridian gets a box that spans every longitude.
+CREATE FUNCTION get_longitude_delta(origin_lat float8, origin_lng float8, radius_km float8)
+RETURNS float8 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  angle float8 := radius_km / get_earth_radius_km();
+  delta float8;
+BEGIN
+  IF abs(origin_lat) + degrees(angle) >= 90 THEN
+    RETURN 360;
+  END IF;
+  delta := asind(least(1, sin(angle) / cosd(origin_lat)));
+  RETURN CASE WHEN abs(origin_lng) + delta >= 180 THEN 360 ELSE delta END;
+END
+$$;
+
+-- The planner inlines this function, so the bounding box uses a btree on (lat, lng). The box is
+-- one meter wider than the circle, so that rounding cannot exclude a point on the edge.
+CREATE FUNCTION is_within_radius(
+  lat float8, lng float8, origin_lat float8, origin_lng float8, radius_km float8
+) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN lat >= origin_lat - degrees((radius_km + 0.001) / get_earth_radius_km())
+  AND lat <= origin_lat + degrees((radius_km + 0.001) / get_earth_radius_km())
+  AND lng >= origin_lng - get_longitude_delta(origin_lat, origin_lng, radius_km + 0.001)
+  AND lng <= origin_lng + get_longitude_delta(origin_lat, origin_lng, radius_km + 0.001)
+  AND get_distance_km(lat, lng, origin_lat, origin_lng) <= radius_km;
+
+-- The IANA names that PostgreSQL and Node read alike. AT TIME ZONE also accepts abbreviations
+-- and POSIX offsets, whose sign is the reverse of Node's.
+CREATE TABLE time_zones (name text PRIMARY KEY);
+
+INSERT INTO time_zones
+SELECT name FROM pg_timezone_names
+WHERE name = 'UTC'
+  OR name ~ '^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific|US)/';
+
 CREATE TABLE merchants (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   external_id text UNIQUE,
@@ -8,12 +56,15 @@ CREATE TABLE merchants (
   address text NOT NULL,
   lat double precision NOT NULL CHECK (lat BETWEEN -90 AND 90),
   lng double precision NOT NULL CHECK (lng BETWEEN -180 AND 180),
-  time_zone text NOT NULL,
+  time_zone text NOT NULL REFERENCES time_zones,
   rate_bps integer NOT NULL CHECK (rate_bps BETWEEN 50 AND 500),
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'paused')),
   contact_email text,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+
+CREATE INDEX merchants_location ON merchants (lat, lng) INCLUDE (id, category)
+  WHERE status = 'active';
 
 -- The row in force at a time is the one with the highest id whose starts_at is not after it.
 CREATE TABLE merchant_history (
