@@ -116,6 +116,11 @@ export function updateRow(db, table, id, fields) {
   );
 }
 
+/** Returns one array for each of `keys`: the parameters of an `unnest` over `rows`. */
+export function extractColumns(rows, keys) {
+  return keys.map(key => rows.map(row => row[key]));
+}
+
 /** Escapes `text` so that %, _ and \ are literal in a LIKE pattern. */
 export function escapeLikePattern(text) {
   return text.replace(/[\\%_]/g, '\\$&');

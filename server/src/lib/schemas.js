@@ -4,7 +4,6 @@ import { Type } from '@sinclair/typebox';
 export const Id = Type.String({
   pattern: '^[1-9][0-9]{0,14}$',
   'x-expected': 'an id such as "12"',
-  examples: ['1'],
 });
 
 export const IdParams = Type.Object({ id: Id });
