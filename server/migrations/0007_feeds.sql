@@ -28,9 +28,6 @@ CREATE TABLE transactions (
   occurred_at timestamptz NOT NULL,
   local_date date NOT NULL,
   amount_cents integer NOT NULL CHECK (amount_cents >= 0),
-  -- The highest cumulative refundedCents that a purchase row has carried.
-  reported_refund_cents integer NOT NULL DEFAULT 0,
-  -- The larger of reported_refund_cents and the sum of refund rows, capped at amount_cents.
   refunded_cents integer NOT NULL DEFAULT 0 CHECK (refunded_cents BETWEEN 0 AND amount_cents),
   is_voided boolean NOT NULL DEFAULT false,
   currency text NOT NULL,
@@ -51,7 +48,8 @@ CREATE INDEX transactions_card ON transactions (card_id, local_date) WHERE card_
 CREATE INDEX transactions_unmatched_fingerprint ON transactions (card_fingerprint)
   WHERE card_id IS NULL AND card_fingerprint IS NOT NULL;
 
--- original_feed_ref is not a foreign key: a refund may arrive before its purchase.
+-- A refund row of a feed or, where feed_ref is NULL, the cumulative refundedCents of a purchase
+-- row. original_feed_ref is not a foreign key: a refund may arrive before its purchase.
 CREATE TABLE refunds (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   merchant_id bigint NOT NULL,
@@ -59,7 +57,7 @@ CREATE TABLE refunds (
   occurred_at timestamptz NOT NULL,
   amount_cents integer NOT NULL CHECK (amount_cents > 0),
   is_voided boolean NOT NULL DEFAULT false,
-  feed_ref text COLLATE "C" NOT NULL,
+  feed_ref text COLLATE "C",
   original_feed_ref text COLLATE "C" NOT NULL,
   FOREIGN KEY (merchant_id, import_id) REFERENCES feed_imports (merchant_id, id)
 );

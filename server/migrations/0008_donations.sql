@@ -72,3 +72,12 @@ CREATE TABLE charity_year_totals (
   supporter_count integer NOT NULL,
   PRIMARY KEY (charity_id, year)
 );
+
+-- Tells when a change adds a supporter to charity_year_totals.supporter_count or removes one.
+CREATE TABLE charity_year_supporters (
+  user_id bigint NOT NULL,
+  charity_id bigint NOT NULL,
+  year integer NOT NULL,
+  donation_count integer NOT NULL,
+  PRIMARY KEY (user_id, charity_id, year)
+);
