@@ -1,0 +1,17 @@
+export {
+  CardChipIllustration,
+  CardIllustration,
+  SecureCardIllustration,
+} from './cards';
+export { HeartIllustration } from './HeartIllustration';
+export { Logo, LogoMark } from './Logo';
+export {
+  ConnectionErrorIllustration,
+  EmptyInboxIllustration,
+  EmptyResultsIllustration,
+} from './placeholders';
+export { GradientDefinition } from './shapes';
+export {
+  WELCOME_ASPECT_RATIO,
+  WelcomeIllustration,
+} from './WelcomeIllustration';

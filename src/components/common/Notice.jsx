@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
+
+/** A tinted message. The `danger` tone is an alert. `action` holds the props of a TextLink. */
+export const Notice = ({
+  message,
+  tone = 'accent',
+  icon,
+  leading,
+  action,
+  style,
+}) => {
+  const { colors } = useTheme();
+  const { foreground, background } = tones[tone];
+  const isAlert = tone === 'danger';
+  const defaultIcon = isAlert ? 'alert-circle-outline' : 'information-outline';
+  useAnnouncement(isAlert ? message : undefined);
+
+  return (
+    <View
+      style={[styles.notice, { backgroundColor: colors[background] }, style]}
+    >
+      {leading ?? (
+        <Icon name={icon ?? defaultIcon} size={18} color={foreground} />
+      )}
+      <Text
+        role={isAlert ? 'alert' : undefined}
+        variant="caption"
+        color={foreground}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && <TextLink color={foreground} {...action} />}
+    </View>
+  );
+};
+
+/** An icon and a line of secondary text, without a background. */
+export const Footnote = ({
+  icon = 'information-outline',
+  iconColor = 'onSurfaceVariant',
+  isCentered = false,
+  style,
+  children,
+}) => (
+  <View style={[styles.footnote, isCentered && styles.centered, style]}>
+    <Icon name={icon} size={18} color={iconColor} />
+    <Text
+      variant="caption"
+      color="onSurfaceVariant"
+      style={styles.footnoteText}
+    >
+      {children}
+    </Text>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.input,
+  },
+  message: { flex: 1 },
+  footnote: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  centered: { justifyContent: 'center' },
+  footnoteText: { flexShrink: 1 },
+});

@@ -1,0 +1,157 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { createThemedStyles, useTheme } from '../../theme';
+import { Field, FieldBox } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { getTouchTargetMargin } from './Touchable';
+
+const ThemedTextInput = ({ style, ...inputProps }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.textLink}
+      style={[styles.input, style]}
+      {...inputProps}
+    />
+  );
+};
+
+export const TextField = ({
+  label,
+  error,
+  hint,
+  hintColor,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) => {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const handleFocus = event => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+  const handleBlur = event => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <Field
+      label={label}
+      error={error}
+      hint={hint}
+      hintColor={hintColor}
+      style={style}
+    >
+      <FieldBox
+        isFocused={isFocused}
+        hasError={Boolean(error)}
+        disabled={inputProps.readOnly}
+      >
+        {leading}
+        <ThemedTextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={inputProps.multiline && styles.multilineInput}
+          {...inputProps}
+        />
+        {trailing}
+      </FieldBox>
+    </Field>
+  );
+};
+
+export const SearchField = ({
+  value,
+  onChangeText,
+  placeholder,
+  style,
+  ...inputProps
+}) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.search, isFocused && styles.focusedSearch, style]}>
+      <Icon name="magnify" color="onSurfaceVariant" />
+      <ThemedTextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.searchInput}
+        {...inputProps}
+      />
+      {value ? (
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          label={t('clearSearch')}
+          onPress={() => onChangeText('')}
+          style={styles.clearButton}
+        />
+      ) : null}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(
+  ({ colors, fonts, radii, sizes, spacing, typography }) => {
+    const searchTargetMargin = getTouchTargetMargin(sizes.searchField - 2);
+    return {
+      input: {
+        ...typography.input,
+        flex: 1,
+        minWidth: 0,
+        minHeight: sizes.touchTarget,
+        padding: 0,
+        color: colors.onSurface,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+      },
+      multilineInput: {
+        minHeight: 96,
+        paddingVertical: spacing.md,
+        textAlignVertical: 'top',
+      },
+      search: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: 14,
+        borderWidth: 1,
+        borderColor: colors.border,
+        borderRadius: radii.pill,
+        backgroundColor: colors.surface,
+      },
+      focusedSearch: { borderColor: colors.textLink },
+      searchInput: {
+        marginVertical: searchTargetMargin,
+        fontFamily: fonts.regular,
+      },
+      clearButton: {
+        marginVertical: searchTargetMargin,
+        marginLeft: -spacing.sm,
+        marginRight: -14,
+      },
+    };
+  },
+);

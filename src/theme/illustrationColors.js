@@ -1,0 +1,21 @@
+/** Identical in both themes. The backdrop follows the theme: `colors.illustrationBackdrop`. */
+export const illustrationColors = {
+  white: '#FFFFFF',
+  navyDark: '#06263D',
+  navy: '#0A3D62',
+  blueDark: '#0B5675',
+  blue: '#0B6C88',
+  teal: '#15AABF',
+  cyan: '#9FE0EA',
+  cyanLight: '#B9E2EC',
+  cyanPale: '#E3F6F9',
+  gold: '#FFC53D',
+  goldLight: '#F2D58B',
+  goldDark: '#B9964A',
+  coral: '#FF7F5F',
+  coralLight: '#FFD9C7',
+  cream: '#FFF8EC',
+  beige: '#E2D3B8',
+  green: '#5FD0A5',
+  greenDark: '#3DB78C',
+};

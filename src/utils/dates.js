@@ -1,0 +1,70 @@
+import { formatISO, intlFormat } from 'date-fns';
+import { createFormatter, getDeviceLocale } from './locale';
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
+
+const formatInstant = (instant, options) =>
+  intlFormat(new Date(instant), options, { locale: getDeviceLocale() });
+
+/**
+ * The returned function takes an instant (Date, epoch milliseconds or ISO date-time), shown in the
+ * device time zone, or a calendar date (YYYY-MM-DD or YYYY-MM). A calendar date is both parsed and
+ * formatted in UTC, so the device time zone cannot shift it.
+ */
+const createDateFormatter = options => {
+  const formatInUtc = createFormatter(Intl.DateTimeFormat, {
+    ...options,
+    timeZone: 'UTC',
+  });
+  return value =>
+    CALENDAR_DATE_PATTERN.test(value)
+      ? formatInUtc(new Date(value))
+      : formatInstant(value, options);
+};
+
+/** "Nov 19, 2026" */
+export const formatDate = createDateFormatter({
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+});
+
+/** "Nov 19" */
+export const formatMonthDay = createDateFormatter({
+  month: 'short',
+  day: 'numeric',
+});
+
+/** "Thu, Nov 19" */
+export const formatShortWeekdayDate = createDateFormatter({
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+});
+
+/** "Thursday, Nov 19" */
+export const formatWeekdayDate = createDateFormatter({
+  weekday: 'long',
+  month: 'short',
+  day: 'numeric',
+});
+
+export const formatWeekday = createDateFormatter({ weekday: 'long' });
+
+export const formatMonth = createDateFormatter({ month: 'long' });
+
+export const formatShortMonth = createDateFormatter({ month: 'short' });
+
+export const formatNarrowMonth = createDateFormatter({ month: 'narrow' });
+
+export const formatMonthYear = createDateFormatter({
+  year: 'numeric',
+  month: 'long',
+});
+
+export const formatTime = instant =>
+  formatInstant(instant, { hour: 'numeric', minute: '2-digit' });
+
+/** Returns the YYYY-MM-DD of `date` in the device time zone. */
+export const formatIsoDate = date =>
+  formatISO(date, { representation: 'date' });
