@@ -1,0 +1,71 @@
+import { Type } from '@sinclair/typebox';
+import { NotFoundError } from '../../lib/errors.js';
+import { definePage, pageQueryProperties } from '../../lib/pagination.js';
+import { IdParams, referenceSchema } from '../../lib/schemas.js';
+import {
+  findDonationDetail,
+  listDonationPage,
+  listDonationSubtotals,
+} from './repository.js';
+import {
+  Donation,
+  DonationDetail,
+  donationFilterProperties,
+  DonationSummary,
+} from './schemas.js';
+import { buildDonationSummary } from './summary.js';
+
+const tags = ['Donations'];
+
+export default async function registerDonationRoutes(app) {
+  app.get(
+    '/donations',
+    {
+      schema: {
+        tags,
+        summary: 'List donations, newest purchase first',
+        querystring: Type.Object({
+          ...donationFilterProperties,
+          ...pageQueryProperties,
+        }),
+        response: { 200: definePage(Donation) },
+      },
+    },
+    request => listDonationPage(app.pool, request.userId, request.query),
+  );
+
+  app.get(
+    '/donations/summary',
+    {
+      schema: {
+        tags,
+        summary: 'Get donation totals by status, month and year',
+        querystring: Type.Object(donationFilterProperties),
+        response: { 200: referenceSchema(DonationSummary) },
+      },
+    },
+    async request => {
+      const subtotals = await listDonationSubtotals(app.pool, request.userId);
+      return buildDonationSummary(subtotals, request.query);
+    },
+  );
+
+  app.get(
+    '/donations/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Get a donation with its card and status history',
+        params: IdParams,
+        response: { 200: referenceSchema(DonationDetail) },
+      },
+    },
+    async ({ userId, params }) => {
+      const donation = await findDonationDetail(app.pool, userId, params.id);
+      if (!donation) {
+        throw new NotFoundError('Donation', params.id);
+      }
+      return donation;
+    },
+  );
+}

@@ -1,0 +1,51 @@
+/**
+ * Builds a DonationSummary from `subtotals`: one row for each month, charity
+ * and status in a supporter's whole history, newest month first.
+ */
+export function buildDonationSummary(subtotals, { charityId, year }) {
+  const charityRows = subtotals.filter(
+    row => !charityId || row.charityId === Number(charityId),
+  );
+  const rows = charityRows.filter(row => !year || row.year === year);
+  const previousYearRows = charityRows.filter(
+    row => year && row.year === year - 1,
+  );
+  return {
+    ...sumSubtotals(rows),
+    pendingCents: sumStatusCents(rows, 'pending'),
+    confirmedCents: sumStatusCents(rows, 'confirmed'),
+    paidOutCents: sumStatusCents(rows, 'paid_out'),
+    months: sumByField(rows, 'month'),
+    previousYearMonths: sumByField(previousYearRows, 'month'),
+    years: sumByField(charityRows, 'year'),
+    charities: listCharities(subtotals),
+  };
+}
+
+function sumSubtotals(rows) {
+  const totals = { totalCents: 0, donationCount: 0 };
+  for (const row of rows) {
+    totals.totalCents += row.totalCents;
+    totals.donationCount += row.donationCount;
+  }
+  return totals;
+}
+
+function sumStatusCents(rows, status) {
+  return sumSubtotals(rows.filter(row => row.status === status)).totalCents;
+}
+
+function sumByField(rows, fieldName) {
+  const values = new Set(rows.map(row => row[fieldName]));
+  return [...values].map(value => ({
+    [fieldName]: value,
+    ...sumSubtotals(rows.filter(row => row[fieldName] === value)),
+  }));
+}
+
+function listCharities(rows) {
+  const namesById = new Map(rows.map(row => [row.charityId, row.charityName]));
+  return [...namesById]
+    .map(([id, name]) => ({ id, name }))
+    .sort((first, second) => first.name.localeCompare(second.name));
+}
