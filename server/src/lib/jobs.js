@@ -18,9 +18,18 @@ export async function enqueueJob(
   );
 }
 
-/** Enqueues one job of `taskName` for each of `payloads`, in one statement. */
-export async function enqueueJobs(db, taskName, payloads) {
-  const jobSpecs = payloads.map(payload => ({ identifier: taskName, payload }));
+/** Enqueues one job of `taskName` for each of `payloads`. A lower `priority` runs first. */
+export async function enqueueJobs(
+  db,
+  taskName,
+  payloads,
+  { priority = 0 } = {},
+) {
+  const jobSpecs = payloads.map(payload => ({
+    identifier: taskName,
+    payload,
+    priority,
+  }));
   await db.query(
     `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
        SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)

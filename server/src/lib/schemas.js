@@ -74,7 +74,7 @@ export function definePatchBody(properties, options) {
 export function allowNull({ $id, ...schema }) {
   return Type.Unsafe({
     ...schema,
-    type: [schema.type, 'null'],
+    nullable: true,
     ...(schema.enum && { enum: [...schema.enum, null] }),
   });
 }

@@ -11,7 +11,7 @@ To call an admin route, choose **Authorize** and enter an admin token.`;
 export async function registerOpenApi(app) {
   await app.register(swagger, {
     openapi: {
-      openapi: '3.1.0',
+      openapi: '3.0.3',
       info: {
         title: 'Nearkind API',
         version: '1.0.0',
