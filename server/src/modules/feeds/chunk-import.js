@@ -1,0 +1,153 @@
+import { recordDonations, refundDonations } from '../ledger/service.js';
+import { loadCardholders } from './matching-context.js';
+import {
+  findRefundedPurchases,
+  insertRefunds,
+  saveRefundedCents,
+} from './refund-repository.js';
+import { reportConflict } from './report.js';
+import {
+  calculateRefundedCents,
+  evaluatePurchase,
+  listConflictingFields,
+} from './rules.js';
+import {
+  findStoredRows,
+  insertTransactions,
+} from './transaction-repository.js';
+
+/**
+ * Stores one chunk of valid feed rows. `run` is the state of the whole import;
+ * this updates its `report`, `charityTotals`, `donationsById` and `latestPurchaseMs`.
+ */
+export async function importChunk(client, run, rows) {
+  const { purchases, refunds } = await deduplicateRows(client, run, rows);
+  if (purchases.length > 0) {
+    await storePurchases(client, run, purchases);
+  }
+  if (refunds.length > 0) {
+    run.report.refundCount += await insertRefunds(client, { ...run, refunds });
+  }
+  // New purchases are included, because their refunds may have arrived first.
+  const feedRefs = new Set([
+    ...purchases.map(purchase => purchase.feedRef),
+    ...refunds.map(refund => refund.originalFeedRef),
+  ]);
+  await applyRefunds(client, run, [...feedRefs]);
+}
+
+/** Returns the new purchases, and the refunds that `rows` report in either form. */
+async function deduplicateRows(client, { merchantId, report }, rows) {
+  const feedRefs = rows.map(row => row.feedRef);
+  const storedRows = await findStoredRows(client, merchantId, feedRefs);
+  const earlierRows = new Map(storedRows.map(row => [row.feedRef, row]));
+  const newRows = [];
+  const consistentRows = [];
+
+  for (const row of rows) {
+    const earlierRow = earlierRows.get(row.feedRef);
+    if (!earlierRow) {
+      earlierRows.set(row.feedRef, row);
+      newRows.push(row);
+    }
+    const fields = earlierRow ? listConflictingFields(row, earlierRow) : [];
+    if (fields.length === 0) {
+      consistentRows.push(row);
+    } else {
+      reportConflict(report, row, fields);
+    }
+  }
+  report.storedCount += newRows.length;
+  report.duplicateCount += rows.length - newRows.length;
+
+  return {
+    purchases: newRows.filter(row => row.type === 'purchase'),
+    refunds: [
+      ...newRows.filter(row => row.type === 'refund'),
+      ...listCumulativeRefunds(consistentRows),
+    ],
+  };
+}
+
+/** Returns the highest `refundedCents` of each purchase in `rows`, as a refund with no feedRef. */
+function listCumulativeRefunds(rows) {
+  const refunds = new Map();
+  for (const { feedRef, refundedCents, occurredAtMs } of rows) {
+    if (refundedCents > (refunds.get(feedRef)?.amountCents ?? 0)) {
+      refunds.set(feedRef, {
+        originalFeedRef: feedRef,
+        amountCents: refundedCents,
+        occurredAtMs,
+      });
+    }
+  }
+  return [...refunds.values()];
+}
+
+async function storePurchases(client, run, purchases) {
+  run.latestPurchaseMs = Math.max(
+    run.latestPurchaseMs ?? 0,
+    ...purchases.map(purchase => purchase.occurredAtMs),
+  );
+  await loadCardholders(client, run.matchingContext, purchases);
+  const evaluations = purchases.map(purchase =>
+    evaluatePurchase(purchase, run.matchingContext),
+  );
+  const transactionIds = await insertTransactions(client, {
+    ...run,
+    purchases,
+    evaluations,
+  });
+
+  const donations = [];
+  evaluations.forEach(({ donation, unqualifiedReason }, index) => {
+    if (donation) {
+      donation.transactionId = transactionIds.get(purchases[index].feedRef);
+      donations.push(donation);
+    } else {
+      run.report.unqualifiedCounts[unqualifiedReason] += 1;
+    }
+  });
+  if (donations.length > 0) {
+    await storeDonations(client, run, donations);
+  }
+}
+
+async function storeDonations(client, run, donations) {
+  const donationIds = await recordDonations(client, { ...run, donations });
+  for (const donation of donations) {
+    donation.id = donationIds.get(donation.transactionId);
+    donation.refundedCents = 0;
+    donation.netDonationCents = donation.donationCents;
+    run.donationsById.set(donation.id, donation);
+  }
+}
+
+async function applyRefunds(client, run, feedRefs) {
+  const stored = await findRefundedPurchases(client, run.merchantId, feedRefs);
+  const purchases = stored.flatMap(purchase => {
+    const refundedCents = calculateRefundedCents(purchase);
+    return refundedCents > purchase.refundedCents
+      ? [{ ...purchase, refundedCents }]
+      : [];
+  });
+  if (purchases.length === 0) {
+    return;
+  }
+  await saveRefundedCents(client, purchases);
+
+  const refundedCentsById = new Map(
+    purchases
+      .filter(purchase => purchase.donationId !== null)
+      .map(purchase => [purchase.donationId, purchase.refundedCents]),
+  );
+  const changes = await refundDonations(client, { ...run, refundedCentsById });
+  for (const { id, refundedCents, netDonationCents } of changes) {
+    if (run.donationsById.has(id)) {
+      Object.assign(run.donationsById.get(id), {
+        refundedCents,
+        netDonationCents,
+      });
+    }
+  }
+}

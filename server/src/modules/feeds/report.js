@@ -1,0 +1,69 @@
+import groupBy from 'lodash-es/groupBy.js';
+import maxBy from 'lodash-es/maxBy.js';
+import sumBy from 'lodash-es/sumBy.js';
+import { MAX_REPORT_ENTRY_COUNT } from '../../lib/uploads.js';
+import { getEffectiveRateBps } from '../donations/rules.js';
+import { UNQUALIFIED_REASONS } from './rules.js';
+
+export function createReport({ rowCount, skippedCount, errorCount, errors }) {
+  return {
+    rowCount,
+    storedCount: 0,
+    donationCount: 0,
+    donationCents: 0,
+    refundCount: 0,
+    duplicateCount: 0,
+    conflictCount: 0,
+    skippedCount,
+    errorCount,
+    unqualifiedCounts: Object.fromEntries(
+      UNQUALIFIED_REASONS.map(reason => [reason, 0]),
+    ),
+    conflicts: [],
+    errors,
+  };
+}
+
+export function reportConflict(report, row, fields) {
+  report.conflictCount += 1;
+  if (report.conflicts.length < MAX_REPORT_ENTRY_COUNT) {
+    report.conflicts.push({
+      rowNumber: row.rowNumber,
+      feedRef: row.feedRef,
+      fields,
+      message: `An earlier row with this feedRef differs in ${fields.join(', ')}; the earlier row is kept`,
+    });
+  }
+}
+
+/** The stored report omits received values: in a misaligned row, any may be a fingerprint. */
+export function redactReport(report) {
+  const errors = report.errors.map(error => ({
+    ...error,
+    message: error.message.split(', received ')[0],
+  }));
+  return { ...report, errors };
+}
+
+/** Returns one summary for each supporter who raised at least a cent with `donations`. */
+export function summarizeBySupporter(donations) {
+  const earningDonations = donations.filter(
+    donation => donation.netDonationCents > 0,
+  );
+  return Object.values(groupBy(earningDonations, 'userId')).map(group => {
+    const latest = maxBy(group, 'occurredAtMs');
+    return {
+      userId: latest.userId,
+      donationCount: group.length,
+      donationCents: sumBy(group, 'netDonationCents'),
+      purchaseCents:
+        sumBy(group, 'purchaseCents') - sumBy(group, 'refundedCents'),
+      donationId: latest.id,
+      charityId: latest.charityId,
+      effectiveRateBps: getEffectiveRateBps(latest),
+      hasSeveralCharities: group.some(
+        donation => donation.charityId !== latest.charityId,
+      ),
+    };
+  });
+}
