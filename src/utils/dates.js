@@ -2,6 +2,7 @@ import { formatISO, intlFormat } from 'date-fns';
 import { createFormatter, getDeviceLocale } from './locale';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
+const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' };
 
 const formatInstant = (instant, options) =>
   intlFormat(new Date(instant), options, { locale: getDeviceLocale() });
@@ -62,8 +63,21 @@ export const formatMonthYear = createDateFormatter({
   month: 'long',
 });
 
-export const formatTime = instant =>
-  formatInstant(instant, { hour: 'numeric', minute: '2-digit' });
+/** With an IANA `timeZone` whose clock differs from the device's, the zone's name is appended. */
+export const formatTime = (instant, timeZone) => {
+  const deviceTime = formatInstant(instant, TIME_OPTIONS);
+  if (
+    !timeZone ||
+    formatInstant(instant, { ...TIME_OPTIONS, timeZone }) === deviceTime
+  ) {
+    return deviceTime;
+  }
+  return formatInstant(instant, {
+    ...TIME_OPTIONS,
+    timeZone,
+    timeZoneName: 'short',
+  });
+};
 
 /** Returns the YYYY-MM-DD of `date` in the device time zone. */
 export const formatIsoDate = date =>
