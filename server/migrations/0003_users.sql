@@ -29,3 +29,24 @@ CREATE TABLE sessions (
 );
 
 CREATE INDEX sessions_user ON sessions (user_id);
+CREATE INDEX sessions_expiry ON sessions (expires_at);
+
+-- The short-lived tokens of the sign-in redirect and of emailed links.
+CREATE TABLE user_tokens (
+  token_hash bytea PRIMARY KEY,
+  user_id bigint NOT NULL REFERENCES users,
+  purpose text NOT NULL
+    CHECK (purpose IN ('authorization_code', 'email_verification', 'password_reset')),
+  code_challenge text,
+  expires_at timestamptz NOT NULL,
+  CHECK ((purpose = 'authorization_code') = (code_challenge IS NOT NULL))
+);
+
+CREATE INDEX user_tokens_user ON user_tokens (user_id);
+
+-- Fixed-window counters. Keys hold email and IP addresses, so only their digests are stored.
+CREATE TABLE rate_limit_counters (
+  key_hash bytea PRIMARY KEY,
+  attempt_count integer NOT NULL,
+  expires_at timestamptz NOT NULL
+);
