@@ -1,0 +1,81 @@
+import { Type } from '@sinclair/typebox';
+import { definePage, pageQueryProperties } from '../../lib/pagination.js';
+import { IdParams, referenceSchema } from '../../lib/schemas.js';
+import { createCharity, updateCharity } from './admin-service.js';
+import { getAdminCharity, listAdminCharities } from './repository.js';
+import {
+  AdminCharity,
+  CreateCharityBody,
+  SearchText,
+  UpdateCharityBody,
+} from './schemas.js';
+
+const tags = ['Admin: charities'];
+
+export default async function registerAdminCharityRoutes(app) {
+  app.post(
+    '/admin/charities',
+    {
+      schema: {
+        tags,
+        summary: 'Create a charity',
+        body: CreateCharityBody,
+        response: { 201: referenceSchema(AdminCharity) },
+      },
+    },
+    (request, reply) => {
+      reply.code(201);
+      return createCharity(app, request.body);
+    },
+  );
+
+  app.get(
+    '/admin/charities',
+    {
+      schema: {
+        tags,
+        summary: 'List charities, newest first',
+        querystring: Type.Object({
+          query: Type.Optional({
+            ...SearchText,
+            description: 'A taxId, an externalId, or part of a name or city',
+          }),
+          active: Type.Optional(Type.Boolean()),
+          ...pageQueryProperties,
+        }),
+        response: { 200: definePage(AdminCharity) },
+      },
+    },
+    request => listAdminCharities(app.pool, request.query),
+  );
+
+  app.get(
+    '/admin/charities/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Get a charity and its total',
+        params: IdParams,
+        response: { 200: referenceSchema(AdminCharity) },
+      },
+    },
+    request => getAdminCharity(app.pool, request.params.id),
+  );
+
+  app.patch(
+    '/admin/charities/:id',
+    {
+      schema: {
+        tags,
+        summary: 'Update, close or reopen a charity',
+        description:
+          'Setting active to false removes it from search, asks its supporters to switch, and holds its payouts until it is active again or has a successorCharityId.',
+        params: IdParams,
+        body: UpdateCharityBody,
+        response: { 200: referenceSchema(AdminCharity) },
+      },
+    },
+    ({ params, body }) =>
+      updateCharity(app, { charityId: params.id, fields: body }),
+  );
+}
