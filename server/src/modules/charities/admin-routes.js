@@ -1,7 +1,10 @@
 import { Type } from '@sinclair/typebox';
+import { UpsertReport } from '../../lib/csv-upsert.js';
 import { definePage, pageQueryProperties } from '../../lib/pagination.js';
 import { IdParams, referenceSchema } from '../../lib/schemas.js';
+import { acceptCsvUploads, defineUploadRoute } from '../../lib/uploads.js';
 import { createCharity, updateCharity } from './admin-service.js';
+import { importCharities } from './import/service.js';
 import { getAdminCharity, listAdminCharities } from './repository.js';
 import {
   AdminCharity,
@@ -77,5 +80,21 @@ export default async function registerAdminCharityRoutes(app) {
     },
     ({ params, body }) =>
       updateCharity(app, { charityId: params.id, fields: body }),
+  );
+
+  acceptCsvUploads(app);
+  app.post(
+    '/admin/charities/import',
+    defineUploadRoute({
+      tags,
+      summary: 'Create and update charities from a CSV file',
+      description:
+        'Matches by externalId, else by taxId. An empty cell keeps the stored value. Also reads the IRS Exempt Organizations Business Master File as published.',
+      csvExample:
+        'externalId,name,taxId,city,contactEmail,goal\nlantern,Lantern Youth Orchestra,00-7654321,Queens,office@lantern.example,12000.00',
+      response: { 200: UpsertReport },
+    }),
+    ({ body, query }) =>
+      importCharities(app, { csvText: body, isDryRun: query.dryRun }),
   );
 }

@@ -1,0 +1,62 @@
+import { formatValue } from '../../../lib/errors.js';
+
+/** 01-2345678 and 012345678 are the same tax id. */
+export function normalizeTaxId(taxId) {
+  return taxId.replaceAll('-', '');
+}
+
+/**
+ * Pairs import `records` with `storedCharities`, each at most once: by
+ * externalId, else by taxId. Returns the fields to insert, the fields to update
+ * with their `id`, and an error for each record that fits several charities.
+ */
+export function matchCharities(records, storedCharities) {
+  const findCandidates = createCandidateLookup(records, storedCharities);
+  const matchedIds = new Set();
+  const result = { inserts: [], updates: [], errors: [] };
+
+  // A row without an externalId can match only by taxId, so it chooses first.
+  const orderedRecords = [
+    ...records.filter(({ fields }) => !fields.externalId),
+    ...records.filter(({ fields }) => fields.externalId),
+  ];
+  for (const { rowNumber, fields } of orderedRecords) {
+    const ids = findCandidates(fields)
+      .map(charity => charity.id)
+      .filter(id => !matchedIds.has(id));
+    if (ids.length === 0) {
+      result.inserts.push(fields);
+    } else if (ids.length === 1) {
+      matchedIds.add(ids[0]);
+      result.updates.push({ ...fields, id: ids[0] });
+    } else {
+      const message = `taxId ${formatValue(fields.taxId)} matches charities ${ids.join(', ')}; give the right one and this row the same externalId`;
+      result.errors.push({ rowNumber, field: 'taxId', message });
+    }
+  }
+  return result;
+}
+
+function createCandidateLookup(records, storedCharities) {
+  const externalIds = new Set(records.map(({ fields }) => fields.externalId));
+  const charitiesByExternalId = new Map();
+  const charitiesByTaxId = new Map();
+  for (const charity of storedCharities) {
+    if (externalIds.has(charity.externalId)) {
+      charitiesByExternalId.set(charity.externalId, [charity]);
+    } else {
+      const key = normalizeTaxId(charity.taxId);
+      charitiesByTaxId.set(key, [
+        ...(charitiesByTaxId.get(key) ?? []),
+        charity,
+      ]);
+    }
+  }
+
+  // Two different externalIds with one taxId are two charities, such as two chapters.
+  return ({ externalId, taxId }) =>
+    charitiesByExternalId.get(externalId) ??
+    (charitiesByTaxId.get(normalizeTaxId(taxId)) ?? []).filter(
+      charity => !(externalId && charity.externalId),
+    );
+}
