@@ -28,10 +28,12 @@ CREATE TABLE notifications (
 -- A row commits with the messages of one broadcast, so that each is enqueued once.
 CREATE TABLE broadcasts (
   type text NOT NULL CHECK (type IN ('offer', 'event', 'double_day', 'monthly_summary')),
-  -- An offer id, an event id, or a month as YYYYMM.
+  -- The id of the offer or the event; 0 for a summary.
   subject_id bigint NOT NULL,
+  -- The first day of the offer, the event or the month. A moved event is a new broadcast.
+  date date NOT NULL,
   created_at timestamptz NOT NULL,
-  PRIMARY KEY (type, subject_id)
+  PRIMARY KEY (type, subject_id, date)
 );
 
 CREATE TABLE broadcast_emails (
@@ -39,6 +41,7 @@ CREATE TABLE broadcast_emails (
   user_id bigint NOT NULL REFERENCES users,
   type text NOT NULL,
   subject_id bigint NOT NULL,
+  date date NOT NULL,
   -- Not hashed: a retry must send the same link, and the token can only turn one preference off.
   unsubscribe_token text NOT NULL UNIQUE DEFAULT gen_random_uuid(),
   sent_at timestamptz

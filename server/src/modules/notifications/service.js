@@ -125,12 +125,12 @@ export function notifyClaimAnswered(
 
 /** Followers are told once, and not before the offer's start date. */
 export function announceOffer(client, { offerId }) {
-  return enqueueJob(client, 'broadcastOffer', { offerId });
+  return enqueueJob(client, 'broadcastOffers', { offerId });
 }
 
 /** Followers are emailed once, and notified again on the morning of the event. */
 export function announceEvent(client, { eventId }) {
-  return enqueueJob(client, 'broadcastEvent', { eventId });
+  return enqueueJob(client, 'broadcastEvents', { eventId });
 }
 
 /** Erases the inbox, the preferences and the email records of `userId`. */
