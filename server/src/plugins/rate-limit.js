@@ -40,7 +40,11 @@ export function registerRateLimit(app) {
  * Limits `action` by IP address and by `getAccountKey(request)`. Limiters with
  * the same `action` share their counters.
  */
-export function createRateLimiter(app, action, getAccountKey) {
+export function createRateLimiter(
+  app,
+  action,
+  getAccountKey = request => request.userId,
+) {
   const { authRateLimit } = app.config;
   const limits = [
     app.createRateLimit({

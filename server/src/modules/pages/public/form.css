@@ -8,6 +8,12 @@
   margin-top: 8px;
 }
 
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(7rem, 1fr));
+  gap: 12px;
+}
+
 .field label {
   display: block;
   margin-bottom: 6px;
@@ -30,6 +36,10 @@
   caret-color: var(--text-link);
   /* iOS zooms the page when a focused input is smaller than 16px. */
   font: 1rem var(--font-family);
+}
+
+.control input::placeholder {
+  color: var(--on-surface-variant);
 }
 
 .control input:not(:last-child) {

@@ -160,3 +160,7 @@ li + li {
   border-width: 0 0 2px 2px;
   transform: rotate(45deg);
 }
+
+.embedded {
+  padding: 16px;
+}

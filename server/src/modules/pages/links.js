@@ -1,0 +1,1 @@
+export const OPEN_APP_LINK = { label: 'Open Nearkind', url: 'nearkind://' };
