@@ -7,7 +7,7 @@ import {
   findLatestConsent,
   hasDetachRequest,
 } from './provider-repository.js';
-import { detachUnlessLinked } from './removal-service.js';
+import { detachUnlessLinked, requestDetach } from './removal-service.js';
 import {
   countActiveCards,
   findLinkedCard,
@@ -102,6 +102,9 @@ async function storeCard(client, params) {
   }
   if (!(await openCardPeriod(client, { card, consent, date, now }))) {
     throw new CardRefusedError('card_linked_to_another_account');
+  }
+  if (card.replacedPaymentMethodId) {
+    await requestDetach(client, card.replacedPaymentMethodId, now);
   }
   return card;
 }

@@ -51,7 +51,8 @@ export async function deleteUserCardData(client, { userId, now }) {
   await enqueueJobs(client, 'deletePaymentCustomer', customers);
 }
 
-async function requestDetach(client, paymentMethodId, now) {
+/** The caller holds the lock of the payment method's user. */
+export async function requestDetach(client, paymentMethodId, now) {
   if (await insertDetachRequest(client, { paymentMethodId, now })) {
     await enqueueJob(client, 'detachPaymentMethod', { paymentMethodId });
   }

@@ -52,7 +52,11 @@ export function upsertCard(db, { userId, paymentMethodId, providerCard, now }) {
   const { fingerprint, brand, last4, expMonth, expYear } = providerCard;
   return queryRow(
     db,
-    `INSERT INTO cards (
+    `WITH replaced AS (
+       SELECT provider_payment_method_id AS id FROM cards
+       WHERE user_id = $1 AND fingerprint = $3 AND status <> 'removed'
+     )
+     INSERT INTO cards (
        user_id, provider_payment_method_id, fingerprint, brand, last4, exp_month, exp_year,
        status, created_at
      ) VALUES ($1, $2, $3, $4, $5, $6, $7, 'active', $8)
@@ -61,7 +65,7 @@ export function upsertCard(db, { userId, paymentMethodId, providerCard, now }) {
        status = 'active', removed_at = NULL,
        has_expiry_reminder =
          cards.has_expiry_reminder AND (cards.exp_month, cards.exp_year) = ($6, $7)
-     RETURNING *`,
+     RETURNING *, (SELECT id FROM replaced) AS replaced_payment_method_id`,
     [
       userId,
       paymentMethodId,
