@@ -31,7 +31,7 @@ const LIST_DONATIONS = prepareStatement(`
 
 const FIND_DONATION = prepareStatement(`
   SELECT ${DONATION_COLUMNS},
-    cards.brand AS card_brand, cards.last4 AS card_last4, transactions.is_voided,
+    cards.brand AS card_brand, cards.last4 AS card_last4,
     ARRAY(
       SELECT json_build_object(
         'status', status, 'cause', cause, 'changedAt', changed_at,

@@ -77,9 +77,6 @@ export const DonationDetail = Type.Object(
     ...Donation.properties,
     cardBrand: Type.String({ examples: ['visa'] }),
     cardLast4: Type.String({ examples: ['4242'] }),
-    isVoided: Type.Boolean({
-      description: 'The import that held the purchase was voided',
-    }),
     statusHistory: Type.Array(StatusHistoryEntry, {
       description: 'Oldest first',
     }),
