@@ -1,0 +1,74 @@
+import { Type } from '@sinclair/typebox';
+import { prepareStatement, queryRows } from '../../lib/database.js';
+import { ORIGIN_SQL } from '../../lib/geography.js';
+import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { describeRate } from './rules.js';
+
+const DateCursor = Type.Tuple([
+  Type.String({ pattern: '^\\d{4}-\\d\\d-\\d\\d$' }),
+  Type.Integer(),
+]);
+
+const FOLLOWED_IDS = 'SELECT merchant_id FROM follows WHERE user_id = $1';
+
+const NEARBY_IDS = `
+  SELECT id FROM merchants, origin
+  WHERE status = 'active'
+    AND is_within_radius(merchants.lat, merchants.lng, origin.lat, origin.lng, $9)`;
+
+const LIST_ALL = prepareList('true');
+const LIST_FOLLOWED = prepareList(`merchant_id = ANY (ARRAY(${FOLLOWED_IDS}))`);
+const LIST_FOLLOWED_OR_NEARBY = prepareList(
+  `merchant_id = ANY (ARRAY(${FOLLOWED_IDS} UNION ALL ${NEARBY_IDS}))`,
+);
+
+/** Returns a page of the live events of active merchants, soonest first. */
+export async function listUpcomingEvents(db, params) {
+  const { userId, lat, lng, now, from, cursor, limit } = params;
+  const [afterDate = '-infinity', afterId = 0] = decodeCursor(
+    cursor,
+    DateCursor,
+  );
+  const [statement, ...filterValues] = chooseStatement(params);
+  const rows = await queryRows(db, statement, [
+    userId,
+    lat,
+    lng,
+    now,
+    from,
+    afterDate,
+    afterId,
+    limit + 1,
+    ...filterValues,
+  ]);
+  const events = rows.map(row => Object.assign(row, describeRate(row)));
+  return buildPage(events, limit, event => [event.date, event.id]);
+}
+
+function chooseStatement({ followed, radiusKm }) {
+  if (followed) {
+    return [LIST_FOLLOWED];
+  }
+  return radiusKm ? [LIST_FOLLOWED_OR_NEARBY, radiusKm] : [LIST_ALL];
+}
+
+// No zone is behind Etc/GMT+12, so the first date condition bounds the index scan for all merchants.
+function prepareList(merchantCondition) {
+  return prepareStatement(
+    `WITH ${ORIGIN_SQL}
+     SELECT events.id, merchant_id, date, title, multiplier, cancelled,
+       name AS merchant_name, category, time_zone, rate_bps,
+       merchant_id = ANY (ARRAY(${FOLLOWED_IDS})) AS is_followed,
+       (
+         SELECT get_distance_km(merchants.lat, merchants.lng, origin.lat, origin.lng) FROM origin
+       ) AS distance_km
+     FROM events
+     JOIN merchants ON merchants.id = merchant_id
+     WHERE NOT cancelled AND status = 'active' AND ${merchantCondition}
+       AND date >= coalesce($5, get_local_date($4, 'Etc/GMT+12'))
+       AND date >= coalesce($5, get_local_date($4, time_zone))
+       AND (date, events.id) > ($6, $7)
+     ORDER BY date, events.id
+     LIMIT $8`,
+  );
+}
