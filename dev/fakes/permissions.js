@@ -1,29 +1,18 @@
-/** `locationRequestResult` is the user's answer to the location prompt. */
+/** `requestResult` is the user's answer to the location prompt. */
 export const createFakePermissions = ({
   location = 'denied',
-  notifications = 'granted',
-  locationRequestResult = 'granted',
+  requestResult = 'granted',
 } = {}) => {
-  const statuses = { location, notifications };
-  const openedSettings = [];
+  let status = location;
   return {
-    getLocationStatus: async () => statuses.location,
+    getLocationStatus: async () => status,
     requestLocation: async () => {
-      if (statuses.location === 'denied') {
-        statuses.location = locationRequestResult;
-      }
-      return statuses.location;
+      status = status === 'denied' ? requestResult : status;
+      return status;
     },
-    getNotificationStatus: async () => statuses.notifications,
+    // Stands for a user who allows location in the system settings.
     openSettings: async () => {
-      openedSettings.push('application');
-    },
-    openNotificationSettings: async () => {
-      openedSettings.push('notifications');
-    },
-    openedSettings,
-    setStatus: (permissionName, status) => {
-      statuses[permissionName] = status;
+      status = 'granted';
     },
   };
 };

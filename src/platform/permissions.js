@@ -1,7 +1,6 @@
 import { Platform } from 'react-native';
 import {
   check,
-  checkNotifications,
   openSettings,
   PERMISSIONS,
   requestMultiple,
@@ -26,10 +25,5 @@ export const permissions = {
     const statuses = await requestMultiple(LOCATION_PERMISSIONS);
     return statuses[LOCATION_PERMISSIONS[0]];
   },
-  getNotificationStatus: async () => {
-    const { status } = await checkNotifications();
-    return status;
-  },
   openSettings: () => openSettings('application'),
-  openNotificationSettings: () => openSettings('notifications'),
 };
