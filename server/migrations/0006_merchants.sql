@@ -48,6 +48,9 @@ SELECT name FROM pg_timezone_names
 WHERE name = 'UTC'
   OR name ~ '^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Etc|Europe|Indian|Pacific|US)/';
 
+CREATE FUNCTION get_local_date(instant timestamptz, time_zone text) RETURNS date
+LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN (instant AT TIME ZONE time_zone)::date;
+
 CREATE TABLE merchants (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   external_id text UNIQUE,
@@ -60,11 +63,13 @@ CREATE TABLE merchants (
   rate_bps integer NOT NULL CHECK (rate_bps BETWEEN 50 AND 500),
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'paused')),
   contact_email text,
-  created_at timestamptz NOT NULL DEFAULT now()
+  created_at timestamptz NOT NULL DEFAULT now(),
+  search_name text GENERATED ALWAYS AS (normalize_search_text(name)) STORED
 );
 
-CREATE INDEX merchants_location ON merchants (lat, lng) INCLUDE (id, category)
+CREATE INDEX merchants_location ON merchants (lat, lng) INCLUDE (id, category, search_name)
   WHERE status = 'active';
+CREATE INDEX merchants_search_name ON merchants USING gin (search_name gin_trgm_ops);
 
 -- The row in force at a time is the one with the highest id whose starts_at is not after it.
 CREATE TABLE merchant_history (
@@ -109,6 +114,7 @@ CREATE TABLE events (
 );
 
 CREATE UNIQUE INDEX events_live ON events (merchant_id, date) WHERE NOT cancelled;
+CREATE INDEX events_date ON events (date, id) WHERE NOT cancelled;
 
 CREATE TABLE follows (
   user_id bigint NOT NULL REFERENCES users,

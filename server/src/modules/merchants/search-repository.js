@@ -1,11 +1,15 @@
 import { Type } from '@sinclair/typebox';
-import { prepareStatement, queryRows } from '../../lib/database.js';
+import {
+  escapeLikePattern,
+  prepareStatement,
+  queryRows,
+} from '../../lib/database.js';
 import { buildPage, decodeCursor } from '../../lib/pagination.js';
 
 const RankCursor = Type.Tuple([Type.Integer(), Type.Number(), Type.Integer()]);
 
 const SEARCH_BY_NAME = prepareSearch(
-  `search_name LIKE '%' || normalize_search_text($2) || '%'`,
+  "search_name LIKE (SELECT '%' || normalize_search_text($2) || '%')",
 );
 
 const LIST_FAMILIAR = prepareSearch(
@@ -27,7 +31,7 @@ export async function searchMerchants(
   const rows = await queryRows(
     db,
     query.trim() ? SEARCH_BY_NAME : LIST_FAMILIAR,
-    [userId, query, rank, distanceKm, id, limit + 1],
+    [userId, escapeLikePattern(query), rank, distanceKm, id, limit + 1],
   );
   return buildPage(rows, limit, row => [row.rank, row.distanceKm, row.id]);
 }
@@ -36,7 +40,7 @@ function prepareSearch(condition) {
   return prepareStatement(
     `SELECT * FROM (
        SELECT merchants.id, name, category, address, status,
-         (NOT starts_with(search_name, (SELECT normalize_search_text($2))))::integer AS rank,
+         (search_name NOT LIKE (SELECT normalize_search_text($2) || '%'))::integer AS rank,
          coalesce(get_distance_km(lat, lng, home_lat, home_lng), 0) AS distance_km
        FROM merchants
        JOIN users ON users.id = $1
