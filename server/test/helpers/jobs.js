@@ -1,6 +1,7 @@
 import { runOnce } from 'graphile-worker';
 import { queryRows } from '../../src/lib/database.js';
 import { createJobLogger, loadJobDefinitions } from '../../src/lib/jobs.js';
+import { waitUntil } from './wait.js';
 
 /** Runs every queued job, those that wait for a retry included, and returns those that remain. */
 export async function runQueuedJobs(app) {
@@ -15,6 +16,13 @@ export async function runQueuedJobs(app) {
     logger: createJobLogger(app.log),
     noHandleSignals: true,
     taskList,
+  });
+  // runOnce resolves before it has saved the outcome of its last job.
+  await waitUntil(async () => {
+    const { rowCount } = await app.pool.query(
+      'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+    );
+    return rowCount === 0;
   });
   return queryRows(
     app.pool,
