@@ -1,10 +1,10 @@
-import closeWithGrace from 'close-with-grace';
 import createPrettyStream from 'pino-pretty';
 import { buildApp } from '../src/app.js';
 import { loadConfig } from '../src/config.js';
+import { closeDependencies } from '../src/dependencies.js';
 import { startJobRunner } from '../src/job-runner.js';
 import { systemClock } from '../src/lib/clock.js';
-import { runCommand } from '../src/lib/command.js';
+import { registerShutdown, runCommand } from '../src/lib/command.js';
 import { createPool } from '../src/lib/database.js';
 import { createLogger } from '../src/lib/logger.js';
 import { migrateDatabase } from '../src/lib/migrations.js';
@@ -44,13 +44,9 @@ await runCommand(async () => {
   await app.listen({ host: config.host, port: config.port });
   const jobRunner = await startJobRunner(dependencies);
 
-  closeWithGrace(async ({ err }) => {
-    if (err) {
-      console.error(err);
-    }
+  registerShutdown(dependencies.log, async () => {
     await Promise.all([app.close(), jobRunner.stop()]);
-    dependencies.mailer.close();
-    await Promise.all([dependencies.pool.end(), mailInbox?.stop()]);
+    await Promise.all([closeDependencies(dependencies), mailInbox?.stop()]);
   });
 
   console.log(`API         ${config.publicUrl}`);

@@ -6,6 +6,7 @@ import { auditWrites } from './plugins/audit-log.js';
 import { requireAdmin, requireSupporter } from './plugins/authentication.js';
 import { handleError, handleUnknownRoute } from './plugins/error-handler.js';
 import { registerHostedPages } from './plugins/hosted-pages.js';
+import { registerMonitoring } from './plugins/monitoring.js';
 import { registerOpenApi } from './plugins/openapi.js';
 import { registerValidation } from './plugins/validation.js';
 
@@ -37,6 +38,7 @@ export async function buildApp({
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.removeContentTypeParser('text/plain');
+  registerMonitoring(app);
   await registerValidation(app);
   await registerHostedPages(app);
   await registerOpenApi(app);

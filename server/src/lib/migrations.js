@@ -8,7 +8,11 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
 
 /** Applies the job queue's migrations, then ours, and returns the names of ours. */
 export async function migrateDatabase(databaseUrl) {
-  await runMigrations({ connectionString: databaseUrl });
+  await runMigrations({ connectionString: databaseUrl }).catch(error => {
+    throw new Error(
+      `Cannot migrate the database at DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
