@@ -1,7 +1,10 @@
 import { Type } from '@sinclair/typebox';
+import { UpsertReport } from '../../lib/csv-upsert.js';
 import { definePage, pageQueryProperties } from '../../lib/pagination.js';
 import { IdParams, IsoDate, referenceSchema } from '../../lib/schemas.js';
+import { acceptCsvUploads, defineUploadRoute } from '../../lib/uploads.js';
 import { MerchantStatus } from './fields.js';
+import { importMerchants } from './import/service.js';
 import { getMerchant, listMerchants } from './repository.js';
 import {
   AdminMerchant,
@@ -87,5 +90,21 @@ export default async function registerAdminMerchantRoutes(app) {
         merchantId: request.params.id,
         fields: request.body,
       }),
+  );
+
+  acceptCsvUploads(app);
+  app.post(
+    '/admin/merchants/import',
+    defineUploadRoute({
+      tags,
+      summary: 'Create and update merchants from a CSV file',
+      description:
+        'Matches by externalId. Give the rate as rateBps (250) or ratePercent (2.5). An empty status, timeZone or contactEmail keeps the stored value.',
+      csvExample:
+        'externalId,name,category,address,lat,lng,ratePercent\nmarlin,Marlin Hardware,retail,"90 Marlin Street, New York, NY 10003",40.7302,-73.9871,2.5',
+      response: { 200: UpsertReport },
+    }),
+    ({ body, query }) =>
+      importMerchants(app, { csvText: body, isDryRun: query.dryRun }),
   );
 }

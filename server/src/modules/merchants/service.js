@@ -1,14 +1,21 @@
 import { insertRow, runInTransaction, updateRow } from '../../lib/database.js';
-import { ConflictError, formatValue } from '../../lib/errors.js';
+import {
+  ConflictError,
+  formatValue,
+  InvalidRequestError,
+} from '../../lib/errors.js';
 import { lockMerchant } from '../../lib/locks.js';
 import { getMerchant, setHistoryTime } from './repository.js';
-import { loadTimeZoneNames, resolveTimeZone } from './time-zones.js';
+import {
+  findTimeZoneError,
+  loadTimeZoneNames,
+  resolveTimeZone,
+} from './time-zones.js';
 
 export async function createMerchant({ pool, clock }, fields) {
-  const timeZoneNames = await loadTimeZoneNames(pool);
   const { id } = await insertRow(pool, 'merchants', {
     ...fields,
-    timeZone: resolveTimeZone({ fields, timeZoneNames }),
+    timeZone: await resolveValidTimeZone(pool, fields),
     createdAt: clock.now(),
   }).catch(error => throwWriteError(error, fields));
   return getMerchant(pool, id);
@@ -19,13 +26,21 @@ export function updateMerchant({ pool, clock }, { merchantId, fields }) {
     await lockMerchant(client, merchantId);
     await setHistoryTime(client, clock.now());
     const existing = await getMerchant(client, merchantId);
-    const timeZoneNames = await loadTimeZoneNames(client);
     await updateRow(client, 'merchants', merchantId, {
       ...fields,
-      timeZone: resolveTimeZone({ fields, existing, timeZoneNames }),
+      timeZone: await resolveValidTimeZone(client, fields, existing),
     }).catch(error => throwWriteError(error, fields));
     return getMerchant(client, merchantId);
   });
+}
+
+async function resolveValidTimeZone(db, fields, existing) {
+  const timeZone = resolveTimeZone(fields, existing);
+  const error = findTimeZoneError(timeZone, await loadTimeZoneNames(db));
+  if (error) {
+    throw new InvalidRequestError(error.message);
+  }
+  return timeZone;
 }
 
 function throwWriteError(error, { externalId }) {

@@ -1,8 +1,7 @@
 import { Type } from '@sinclair/typebox';
-import { ApiError } from '../../lib/errors.js';
 import { DEFAULT_RADIUS_KM } from '../../lib/geography.js';
 import { referenceSchema } from '../../lib/schemas.js';
-import { findPostalCode } from './lookup.js';
+import { getPostalCode } from './lookup.js';
 import { countNearbyMerchants } from './repository.js';
 import { PostalArea } from './schemas.js';
 
@@ -18,14 +17,7 @@ export default async function registerPostalRoutes(app) {
       },
     },
     async request => {
-      const center = findPostalCode(request.params.code);
-      if (!center) {
-        throw new ApiError(
-          404,
-          'postal_code_not_found',
-          'Postal code not found',
-        );
-      }
+      const center = getPostalCode(request.params.code);
       const area = { ...center, radiusKm: DEFAULT_RADIUS_KM };
       return {
         ...area,
