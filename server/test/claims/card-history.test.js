@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
+import { removeCard } from '../helpers/cards.js';
 import {
   buildClaimBody,
   checkPurchase,
@@ -16,13 +17,6 @@ import { sendRequest } from '../helpers/requests.js';
 const app = await createTestApp();
 
 beforeEach(() => app.clock.setTime('2026-11-19T20:00:00Z'));
-
-function endCardPeriod(card) {
-  return app.pool.query(
-    'UPDATE card_periods SET ends_at = $2 WHERE card_id = $1',
-    [card.id, app.clock.now()],
-  );
-}
 
 test('reports a date before the card was linked', async () => {
   const scenario = await createClaimScenario(app);
@@ -71,7 +65,7 @@ test('reports a card that was removed before its expiry as not linked', async ()
   const scenario = await createClaimScenario(app, {
     cardFields: { expMonth: 11, expYear: 2026 },
   });
-  await endCardPeriod(scenario.card);
+  await removeCard(app, scenario.user, scenario.card);
   app.clock.setTime('2026-12-02T20:00:00Z');
 
   const check = await checkPurchase(app, scenario, {
@@ -85,7 +79,7 @@ test('finds a purchase on a card that was removed afterwards', async () => {
   const scenario = await createClaimScenario(app);
   await importPurchase(app, scenario.merchant, { card: scenario.card });
   app.clock.advance({ days: 1 });
-  await endCardPeriod(scenario.card);
+  await removeCard(app, scenario.user, scenario.card);
 
   const check = await checkPurchase(app, scenario);
 
@@ -112,10 +106,10 @@ test('answers the same whether or not a purchase was made before linking', async
 });
 
 test('reveals nothing that the previous account did with the card that day', async () => {
-  const { merchant, card } = await createClaimScenario(app);
+  const { user, merchant, card } = await createClaimScenario(app);
   await importPurchase(app, merchant, { card });
   app.clock.advance({ hours: 1 });
-  await endCardPeriod(card);
+  await removeCard(app, user, card);
   const nextHolder = await createSupporterWithCard(app, {
     cardFields: { fingerprint: card.fingerprint },
   });

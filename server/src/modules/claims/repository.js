@@ -61,15 +61,6 @@ export function insertClaim(db, fields) {
   return insertRow(db, 'donation_claims', fields);
 }
 
-/** Waits for a deletion of the claimant's account that is in progress, and blocks a new one. */
-export async function lockClaimant(client, claimId) {
-  await client.query(
-    `SELECT FROM users WHERE id = (SELECT user_id FROM donation_claims WHERE id = $1)
-     FOR KEY SHARE`,
-    [claimId],
-  );
-}
-
 /** Returns false when `claimId` is not an open claim. */
 export async function setClaimAnswer(db, { claimId, answer, now }) {
   const { rowCount } = await db.query(

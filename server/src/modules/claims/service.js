@@ -2,13 +2,12 @@ import { runInTransaction } from '../../lib/database.js';
 import { getLocalDate } from '../../lib/dates.js';
 import { ApiError, ConflictError, NotFoundError } from '../../lib/errors.js';
 import { notifyClaimAnswered } from '../notifications/service.js';
-import { lockUser } from '../users/repository.js';
+import { lockUser, lockUserIfExists } from '../users/repository.js';
 import { loadPurchaseRecords } from './purchase-records.js';
 import {
   countOpenClaims,
   findClaim,
   insertClaim,
-  lockClaimant,
   setClaimAnswer,
 } from './repository.js';
 import { buildPurchaseCheck } from './rules.js';
@@ -76,7 +75,9 @@ export async function getClaimDetail({ pool, clock }, claimId) {
 /** Repeating the same `answer` changes nothing and sends no second notification. */
 export function answerClaim({ pool, clock }, { claimId, answer }) {
   return runInTransaction(pool, async client => {
-    await lockClaimant(client, claimId);
+    const { userId, merchantId } = await getClaim(client, claimId);
+    // Account deletion locks the user before the claims, so this takes the same order.
+    await lockUserIfExists(client, userId);
     const now = clock.now();
     const isFirstAnswer = await setClaimAnswer(client, {
       claimId,
@@ -85,7 +86,6 @@ export function answerClaim({ pool, clock }, { claimId, answer }) {
     });
     const claim = await getClaim(client, claimId);
     if (isFirstAnswer) {
-      const { userId, merchantId } = claim;
       await notifyClaimAnswered(client, { claimId, userId, merchantId, now });
     } else if (claim.answer !== answer) {
       throw new ConflictError(

@@ -1,10 +1,13 @@
 import { Type } from '@sinclair/typebox';
+import { CSV_CONTENT_TYPE } from '../../lib/csv-writer.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { definePage, pageQueryProperties } from '../../lib/pagination.js';
 import { IdParams, referenceSchema } from '../../lib/schemas.js';
+import { createDonationCsvStream } from './csv-export.js';
 import {
   findDonationDetail,
   listDonationPage,
+  listDonations,
   listDonationSubtotals,
 } from './repository.js';
 import {
@@ -47,6 +50,30 @@ export default async function registerDonationRoutes(app) {
     async request => {
       const subtotals = await listDonationSubtotals(app.pool, request.userId);
       return buildDonationSummary(subtotals, request.query);
+    },
+  );
+
+  app.get(
+    '/donations/export',
+    {
+      schema: {
+        tags,
+        summary: 'Download the donations as CSV',
+        querystring: Type.Object(donationFilterProperties),
+        response: {
+          200: { content: { 'text/csv': { schema: Type.String() } } },
+        },
+      },
+    },
+    async ({ userId, query }, reply) => {
+      const donations = await listDonations(app.pool, userId, query);
+      return reply
+        .type(CSV_CONTENT_TYPE)
+        .header(
+          'content-disposition',
+          'attachment; filename="nearkind-donations.csv"',
+        )
+        .send(createDonationCsvStream(donations));
     },
   );
 
