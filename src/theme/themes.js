@@ -21,6 +21,7 @@ export const lightTheme = {
   shadows: {
     card: { boxShadow: '0 2px 10px rgba(10, 61, 98, 0.07)' },
     overlay: { boxShadow: '0 4px 14px rgba(10, 61, 98, 0.2)' },
+    marker: { boxShadow: '0 1px 4px rgba(10, 61, 98, 0.3)' },
   },
 };
 
@@ -29,5 +30,9 @@ export const darkTheme = {
   name: 'dark',
   isDark: true,
   colors: darkColors,
-  shadows: { card: {}, overlay: {} },
+  shadows: {
+    card: {},
+    overlay: {},
+    marker: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.6)' },
+  },
 };
