@@ -7,6 +7,7 @@ export { Celebration } from './Celebration';
 export { Checkbox } from './Checkbox';
 export { FilterChip } from './Chip';
 export { ConfirmationSheet } from './ConfirmationSheet';
+export { DiscardChangesSheet } from './DiscardChangesSheet';
 export { EmptyState, ErrorState } from './EmptyState';
 export { ButtonField } from './Field';
 export { GradientScreen } from './GradientScreen';
