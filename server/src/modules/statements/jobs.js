@@ -1,0 +1,3 @@
+import { sendStatementEmail } from './service.js';
+
+export const tasks = { sendStatementEmail };
