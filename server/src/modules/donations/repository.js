@@ -10,24 +10,26 @@ const DONATION_COLUMNS = `
   merchants.name AS merchant_name, merchants.category AS merchant_category,
   merchants.time_zone AS merchant_time_zone, charities.name AS charity_name`;
 
-const DONATION_TABLES = `
-  donations
+const DONATION_JOINS = `
   JOIN merchants ON merchants.id = donations.merchant_id
   JOIN charities ON charities.id = donations.charity_id`;
 
 // The cursor holds only an id, because a JavaScript Date would drop the microseconds of occurred_at.
 const LIST_DONATIONS = prepareStatement(`
   SELECT ${DONATION_COLUMNS}
-  FROM ${DONATION_TABLES}
-  WHERE donations.user_id = $1
-    AND ($2::bigint IS NULL OR donations.charity_id = $2)
-    AND ($3::integer IS NULL OR date_part('year', donations.local_date) = $3)
-    AND (donations.occurred_at, donations.id) < (
-      coalesce((SELECT occurred_at FROM donations WHERE id = $4 AND user_id = $1), 'infinity'),
-      coalesce($4, 0)
-    )
-  ORDER BY donations.occurred_at DESC, donations.id DESC
-  LIMIT $5`);
+  FROM (
+    SELECT * FROM donations
+    WHERE user_id = $1
+      AND ($2::bigint IS NULL OR charity_id = $2)
+      AND ($3::integer IS NULL OR date_part('year', local_date) = $3)
+      AND (occurred_at, id) < (
+        coalesce((SELECT occurred_at FROM donations WHERE id = $4 AND user_id = $1), 'infinity'),
+        coalesce($4, 0)
+      )
+    ORDER BY occurred_at DESC, id DESC
+    LIMIT $5
+  ) AS donations ${DONATION_JOINS}
+  ORDER BY donations.occurred_at DESC, donations.id DESC`);
 
 const FIND_DONATION = prepareStatement(`
   SELECT ${DONATION_COLUMNS},
@@ -41,7 +43,7 @@ const FIND_DONATION = prepareStatement(`
       WHERE donation_id = donations.id
       ORDER BY id
     ) AS changes
-  FROM ${DONATION_TABLES}
+  FROM donations ${DONATION_JOINS}
   JOIN transactions ON transactions.id = donations.transaction_id
   JOIN cards ON cards.id = transactions.card_id
   WHERE donations.id = $1 AND donations.user_id = $2`);
@@ -90,7 +92,7 @@ export async function listTransactionDonations(db, transactionIds) {
   const rows = await queryRows(
     db,
     `SELECT ${DONATION_COLUMNS}
-     FROM ${DONATION_TABLES}
+     FROM donations ${DONATION_JOINS}
      WHERE donations.transaction_id = ANY($1)
      ORDER BY donations.occurred_at DESC, donations.id DESC`,
     [transactionIds],
