@@ -67,7 +67,7 @@ CREATE TABLE merchants (
   search_name text GENERATED ALWAYS AS (normalize_search_text(name)) STORED
 );
 
-CREATE INDEX merchants_location ON merchants (lat, lng) INCLUDE (id, category, search_name)
+CREATE INDEX merchants_location ON merchants (lat, lng) INCLUDE (id, category, search_name, time_zone)
   WHERE status = 'active';
 CREATE INDEX merchants_search_name ON merchants USING gin (search_name gin_trgm_ops);
 
@@ -113,7 +113,7 @@ CREATE TABLE events (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
-CREATE UNIQUE INDEX events_live ON events (merchant_id, date) WHERE NOT cancelled;
+CREATE UNIQUE INDEX events_live ON events (merchant_id, date) INCLUDE (id) WHERE NOT cancelled;
 CREATE INDEX events_date ON events (date, id) WHERE NOT cancelled;
 
 CREATE TABLE follows (

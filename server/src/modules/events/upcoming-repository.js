@@ -11,24 +11,26 @@ const DateCursor = Type.Tuple([
 
 const FOLLOWED_IDS = 'SELECT merchant_id FROM follows WHERE user_id = $1';
 
-const NEARBY_IDS = `
-  SELECT id FROM merchants, origin
+const ACTIVE_MERCHANTS =
+  "SELECT id, time_zone FROM merchants WHERE status = 'active'";
+
+const FOLLOWED_MERCHANTS = `${ACTIVE_MERCHANTS} AND id = ANY (ARRAY(${FOLLOWED_IDS}))`;
+
+const NEARBY_MERCHANTS = `
+  SELECT id, time_zone FROM merchants, origin
   WHERE status = 'active'
     AND is_within_radius(merchants.lat, merchants.lng, origin.lat, origin.lng, $9)`;
 
-const LIST_ALL = prepareList('true');
-const LIST_FOLLOWED = prepareList(`merchant_id = ANY (ARRAY(${FOLLOWED_IDS}))`);
+const LIST_ALL = prepareList(ACTIVE_MERCHANTS);
+const LIST_FOLLOWED = prepareList(FOLLOWED_MERCHANTS);
 const LIST_FOLLOWED_OR_NEARBY = prepareList(
-  `merchant_id = ANY (ARRAY(${FOLLOWED_IDS} UNION ALL ${NEARBY_IDS}))`,
+  `${FOLLOWED_MERCHANTS} UNION ${NEARBY_MERCHANTS}`,
 );
 
 /** Returns a page of the live events of active merchants, soonest first. */
 export async function listUpcomingEvents(db, params) {
   const { userId, lat, lng, now, from, cursor, limit } = params;
-  const [afterDate = '-infinity', afterId = 0] = decodeCursor(
-    cursor,
-    DateCursor,
-  );
+  const [afterDate, afterId = 0] = decodeCursor(cursor, DateCursor);
   const [statement, ...filterValues] = chooseStatement(params);
   const rows = await queryRows(db, statement, [
     userId,
@@ -52,23 +54,26 @@ function chooseStatement({ followed, radiusKm }) {
   return radiusKm ? [LIST_FOLLOWED_OR_NEARBY, radiusKm] : [LIST_ALL];
 }
 
-// No zone is behind Etc/GMT+12, so the first date condition bounds the index scan for all merchants.
-function prepareList(merchantCondition) {
+// No zone is behind Etc/GMT+12, so its date starts the index scan for every merchant.
+function prepareList(candidatesSql) {
   return prepareStatement(
-    `WITH ${ORIGIN_SQL}
+    `WITH ${ORIGIN_SQL},
+     page AS (
+       SELECT events.id
+       FROM (${candidatesSql}) AS candidates
+       JOIN events ON merchant_id = candidates.id AND NOT cancelled
+       WHERE (date, events.id) > (coalesce($6, $5, get_local_date($4, 'Etc/GMT+12')), $7)
+         AND date >= coalesce($5, get_local_date($4, time_zone))
+       ORDER BY date, events.id
+       LIMIT $8
+     )
      SELECT events.id, merchant_id, date, title, multiplier, cancelled,
        name AS merchant_name, category, time_zone, rate_bps,
        merchant_id = ANY (ARRAY(${FOLLOWED_IDS})) AS is_followed,
-       (
-         SELECT get_distance_km(merchants.lat, merchants.lng, origin.lat, origin.lng) FROM origin
-       ) AS distance_km
-     FROM events
+       get_distance_km(merchants.lat, merchants.lng, origin.lat, origin.lng) AS distance_km
+     FROM origin, page
+     JOIN events ON events.id = page.id
      JOIN merchants ON merchants.id = merchant_id
-     WHERE NOT cancelled AND status = 'active' AND ${merchantCondition}
-       AND date >= coalesce($5, get_local_date($4, 'Etc/GMT+12'))
-       AND date >= coalesce($5, get_local_date($4, time_zone))
-       AND (date, events.id) > ($6, $7)
-     ORDER BY date, events.id
-     LIMIT $8`,
+     ORDER BY date, events.id`,
   );
 }
