@@ -34,7 +34,7 @@ function registerDownloadRoute(app, typeName, extension) {
     },
     async ({ params: { id } }, reply) => {
       const statement = await loadStatement(app, { typeName, id });
-      const file = renderStatementFile(statement, extension);
+      const file = await renderStatementFile(statement, extension);
       return reply
         .type(file.contentType)
         .header('content-disposition', `attachment; filename=${file.filename}`)

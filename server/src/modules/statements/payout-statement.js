@@ -1,16 +1,21 @@
 import { findPayoutRecord, listPayoutLines } from './repository.js';
-import { formatTaxId } from './views/format.js';
+import { formatMonth, formatTaxId } from './views/format.js';
 import {
   AMOUNT_COLUMNS,
-  buildPartyTable,
   buildTable,
   COUNT_COLUMN,
-  DATE_COLUMN,
   groupLines,
+  groupLinesByParty,
 } from './views/tables.js';
 
 // A charity has no time zone, and US bank transfers are dated in Eastern time.
 const PAYOUT_TIME_ZONE = 'America/New_York';
+
+const defineColumns = (header, formatLine) => [
+  { header, formatLine },
+  COUNT_COLUMN,
+  ...AMOUNT_COLUMNS,
+];
 
 export const PAYOUT_STATEMENT = {
   entityName: 'Payout',
@@ -24,22 +29,28 @@ export const PAYOUT_STATEMENT = {
     title: 'Payout statement',
     recipientLabel: 'Payable to',
     recipientDetails: [
+      record.alternateName,
       [record.city, record.state].filter(Boolean).join(', '),
       `Tax ID ${formatTaxId(record.taxId)}`,
-    ],
+    ].filter(Boolean),
     totalLabel: 'Payout amount',
     unpaidStatus: 'Payment on its way',
     paragraphs: [describeSource(record), describePayment(record, context)],
-    footnote:
-      'The merchants are the donors, and supporters stay anonymous. Credits take back the donation on a purchase that was refunded or voided, also where it was part of an earlier payout.',
+    note: 'The merchants are the donors, and supporters stay anonymous. Credits take back the donation on a purchase that was refunded or voided, even if it was part of an earlier payout.',
   }),
 
   buildTables: lines => [
-    buildPartyTable(lines, { title: 'By merchant', header: 'Merchant' }),
     buildTable({
-      title: 'By day',
-      groups: groupLines(lines, line => line.localDate),
-      columns: [DATE_COLUMN, COUNT_COLUMN, ...AMOUNT_COLUMNS],
+      title: 'By merchant',
+      groups: groupLinesByParty(lines),
+      columns: defineColumns('Merchant', line => line.partyName),
+    }),
+    buildTable({
+      title: 'By month',
+      groups: groupLines(lines, line => line.localDate.slice(0, 7)),
+      columns: defineColumns('Month of purchase', line =>
+        formatMonth(line.localDate),
+      ),
     }),
   ],
 

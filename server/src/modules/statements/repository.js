@@ -18,7 +18,7 @@ export function findSettlementRecord(db, settlementId) {
 export function findPayoutRecord(db, payoutId) {
   return queryRow(
     db,
-    `SELECT payouts.*, name AS recipient_name, contact_email, tax_id, city, state,
+    `SELECT payouts.*, name AS recipient_name, alternate_name, contact_email, tax_id, city, state,
        (SELECT name FROM charities WHERE id = charity_id) AS charity_name
      FROM payouts JOIN charities ON charities.id = payee_charity_id
      WHERE payouts.id = $1`,

@@ -1,30 +1,35 @@
 import { getEffectiveRateBps } from '../donations/rules.js';
 import { findSettlementRecord, listSettlementLines } from './repository.js';
-import { formatTaxId } from './views/format.js';
+import { formatDate, formatTaxId } from './views/format.js';
 import {
   AMOUNT_COLUMNS,
-  buildPartyTable,
   buildTable,
   COUNT_COLUMN,
-  DATE_COLUMN,
   defineCentsColumn,
   groupLines,
+  groupLinesByParty,
+  NET_COLUMN,
 } from './views/tables.js';
 
 const getRatePercent = line => getEffectiveRateBps(line) / 100;
 
-const TAX_ID_COLUMN = {
-  header: 'Tax ID',
-  width: 68,
-  formatLine: line => formatTaxId(line.taxId),
-};
+const formatRate = line =>
+  `${getRatePercent(line)}%${line.multiplier > 1 ? ` (${line.multiplier}×)` : ''}`;
 
-const RATE_COLUMN = {
-  header: 'Rate',
-  width: 62,
-  formatLine: line =>
-    `${getRatePercent(line)}%${line.multiplier > 1 ? ` (${line.multiplier}×)` : ''}`,
-};
+const CHARITY_COLUMNS = [
+  { header: 'Charity', formatLine: line => line.partyName },
+  { header: 'Tax ID', width: 80, formatLine: line => formatTaxId(line.taxId) },
+  COUNT_COLUMN,
+  NET_COLUMN,
+];
+
+const DAY_COLUMNS = [
+  { header: 'Purchase date', formatLine: line => formatDate(line.localDate) },
+  { header: 'Rate', width: 58, formatLine: formatRate },
+  COUNT_COLUMN,
+  defineCentsColumn('Sales', totals => totals.purchaseCents),
+  ...AMOUNT_COLUMNS,
+];
 
 /** No line names its charity: the merchant could tell which cause a customer supports. */
 export const SETTLEMENT_STATEMENT = {
@@ -45,15 +50,14 @@ export const SETTLEMENT_STATEMENT = {
       'Thank you for giving back to the charities that your customers care about.',
       describePayment(record, context),
     ],
-    footnote:
-      'Each donation is rounded down to the cent, and no rate exceeds 5%, double-donation days (2×) included. Credits return the donation on a purchase that was refunded or voided. This statement is not a tax receipt.',
+    note: 'Each donation is rounded down to the cent, and no rate exceeds 5%, double-donation days (2×) included. Credits return the donation on a purchase that was refunded or voided. This statement is not a tax receipt.',
   }),
 
   buildTables: lines => [
-    buildPartyTable(lines, {
+    buildTable({
       title: 'By charity',
-      header: 'Charity',
-      extraColumns: [TAX_ID_COLUMN],
+      groups: groupLinesByParty(lines),
+      columns: CHARITY_COLUMNS,
     }),
     buildTable({
       title: 'By day',
@@ -61,16 +65,7 @@ export const SETTLEMENT_STATEMENT = {
         lines,
         line => `${line.localDate} ${line.rateBps} ${line.multiplier}`,
       ),
-      columns: [
-        DATE_COLUMN,
-        RATE_COLUMN,
-        {
-          ...defineCentsColumn('Sales', totals => totals.purchaseCents),
-          width: 84,
-        },
-        COUNT_COLUMN,
-        ...AMOUNT_COLUMNS,
-      ],
+      columns: DAY_COLUMNS,
     }),
   ],
 

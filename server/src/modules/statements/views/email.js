@@ -21,7 +21,7 @@ export async function buildStatementEmail(statement) {
     note: `${attachmentNote} Questions? Write to ${operator.email}.`,
     attachments: await Promise.all(
       (hasCsv ? ['pdf', 'csv'] : ['pdf']).map(async extension => {
-        const file = renderStatementFile(statement, extension);
+        const file = await renderStatementFile(statement, extension);
         return { ...file, content: await buffer(file.content) };
       }),
     ),

@@ -9,12 +9,12 @@ export const FILE_FORMATS = {
 };
 
 /** Returns `{ filename, contentType, content }`, where `content` is a stream. */
-export function renderStatementFile(statement, extension) {
+export async function renderStatementFile(statement, extension) {
   const { contentType, renderFile } = FILE_FORMATS[extension];
   return {
     filename: `nearkind-statement-${statement.number}.${extension}`,
     contentType,
-    content: renderFile(statement),
+    content: await renderFile(statement),
   };
 }
 

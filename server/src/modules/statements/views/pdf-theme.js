@@ -38,8 +38,28 @@ const TEXT_STYLES = {
   strong: { font: FONTS.semiBold, size: 9.5, color: COLORS.onSurface },
   body: { font: FONTS.regular, size: 9.5, color: COLORS.onSurface },
   muted: { font: FONTS.regular, size: 9.5, color: COLORS.onSurfaceVariant },
+  tableHeader: {
+    font: FONTS.semiBold,
+    size: 8,
+    color: COLORS.onSurfaceVariant,
+  },
+  tableCell: { font: FONTS.regular, size: 8.5, color: COLORS.onSurface },
+  tableTotal: { font: FONTS.semiBold, size: 8.5, color: COLORS.onSurface },
   caption: { font: FONTS.regular, size: 8, color: COLORS.onSurfaceVariant },
 };
+
+// Inter has no emoji, and no script other than Latin, Greek and Cyrillic.
+const UNSUPPORTED_CHARACTERS =
+  /(?:[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\u0020-\u036f\u2000-\u22ff] ?)+/gu;
+
+/** Returns `text` on one line, with […] in place of each run that the font cannot draw. */
+export function getPrintableText(text) {
+  return text
+    .normalize()
+    .replace(/\s+/g, ' ')
+    .replace(UNSUPPORTED_CHARACTERS, '[…] ')
+    .trim();
+}
 
 /** Sets the font and color of the text that follows, and returns `document`. */
 export function applyStyle(document, styleName) {

@@ -1,7 +1,13 @@
 import PDFDocument from 'pdfkit';
 import { drawHeader, HEADER_HEIGHT } from './pdf-header.js';
 import { drawTable } from './pdf-table.js';
-import { applyStyle, COLORS, FONTS, PAGE } from './pdf-theme.js';
+import {
+  applyStyle,
+  COLORS,
+  FONTS,
+  getPrintableText,
+  PAGE,
+} from './pdf-theme.js';
 
 const CONTENT_TOP = HEADER_HEIGHT + 28;
 const FOOTER_TOP = PAGE.height - 44;
@@ -11,7 +17,7 @@ const DETAIL_LABEL_WIDTH = 64;
 const LINE_GAP = 2.5;
 
 /** Returns the statement as a stream of PDF bytes. */
-export function renderPdf(statement) {
+export async function renderPdf(statement) {
   const { title, number, operator, type, lines } = statement;
   const { margin } = PAGE;
   const document = new PDFDocument({
@@ -29,8 +35,10 @@ export function renderPdf(statement) {
   drawRecipient(document, statement);
   drawDetails(document, statement);
   drawParagraphs(document, statement);
-  type.buildTables(lines).forEach(table => drawTable(document, table));
-  drawFootnote(document, statement);
+  drawNote(document, statement);
+  for (const table of type.buildTables(lines)) {
+    await drawTable(document, table);
+  }
   drawFooters(document, statement);
   document.end();
   return document;
@@ -60,8 +68,14 @@ function drawRecipient(document, { recipientLabel, recipientDetails, record }) {
   const options = { width: LEFT_COLUMN_WIDTH, lineGap: LINE_GAP };
   applyStyle(document, 'muted');
   document.text(recipientLabel, PAGE.margin, CONTENT_TOP, options);
-  applyStyle(document, 'heading').text(record.recipientName, options);
-  applyStyle(document, 'body').text(recipientDetails.join(' · '), options);
+  applyStyle(document, 'heading').text(
+    getPrintableText(record.recipientName),
+    options,
+  );
+  applyStyle(document, 'body').text(
+    getPrintableText(recipientDetails.join(' · ')),
+    options,
+  );
 }
 
 function drawDetails(document, { details }) {
@@ -70,10 +84,15 @@ function drawDetails(document, { details }) {
     const top = document.y;
     applyStyle(document, 'muted').text(label, PAGE.margin, top);
     applyStyle(document, 'strong');
-    document.text(value, PAGE.margin + DETAIL_LABEL_WIDTH, top, {
-      width: LEFT_COLUMN_WIDTH - DETAIL_LABEL_WIDTH,
-      lineGap: 4,
-    });
+    document.text(
+      getPrintableText(value),
+      PAGE.margin + DETAIL_LABEL_WIDTH,
+      top,
+      {
+        width: LEFT_COLUMN_WIDTH - DETAIL_LABEL_WIDTH,
+        lineGap: 4,
+      },
+    );
   }
 }
 
@@ -84,9 +103,9 @@ function drawParagraphs(document, { paragraphs }) {
   });
 }
 
-function drawFootnote(document, { footnote, operator }) {
-  const text = `${footnote} Amounts are in US dollars, and the statement's CSV file lists every line. Questions? Write to ${operator.email}.`;
-  applyStyle(document, 'caption').text(text, PAGE.margin, document.y + 18, {
+function drawNote(document, { note, operator }) {
+  const text = `${note} Amounts are in US dollars, and the statement's CSV file lists every line. Questions? Write to ${operator.email}.`;
+  applyStyle(document, 'caption').text(text, PAGE.margin, document.y + 6, {
     lineGap: LINE_GAP,
   });
 }

@@ -1,13 +1,8 @@
 import { formatCents } from '../../../lib/amounts.js';
-import { formatCount, formatDate } from './format.js';
+import { formatCount } from './format.js';
 
 // A column's `formatLine` shows the first line of a group. Its `formatTotals` shows the
 // group's totals, and the statement's in the last row.
-
-export const DATE_COLUMN = {
-  header: 'Purchase date',
-  formatLine: line => formatDate(line.localDate),
-};
 
 export const COUNT_COLUMN = {
   header: 'Purchases',
@@ -15,33 +10,30 @@ export const COUNT_COLUMN = {
   formatTotals: totals => formatCount(totals.donationCount),
 };
 
+export const NET_COLUMN = defineCentsColumn(
+  'Net',
+  totals => totals.donationCents - totals.creditCents,
+);
+
 export const AMOUNT_COLUMNS = [
   defineCentsColumn('Donations', totals => totals.donationCents),
   defineCentsColumn('Credits', totals => -totals.creditCents),
-  defineCentsColumn('Net', totals => totals.donationCents - totals.creditCents),
+  NET_COLUMN,
 ];
 
 export function defineCentsColumn(header, getCents) {
   return {
     header,
-    width: 76,
+    width: 80,
     formatTotals: totals => formatCents(getCents(totals)),
   };
 }
 
-/** One row for each party: the charities of a settlement, or the merchants of a payout. */
-export function buildPartyTable(lines, { title, header, extraColumns = [] }) {
-  const groups = groupLines(lines, line => line.partyId).sort(([a], [b]) =>
+/** A party is a charity of a settlement, or a merchant of a payout. Sorted by name. */
+export function groupLinesByParty(lines) {
+  return groupLines(lines, line => line.partyId).sort(([a], [b]) =>
     a.partyName.localeCompare(b.partyName, 'en-US'),
   );
-  const nameColumn = { header, formatLine: line => line.partyName };
-  const columns = [
-    nameColumn,
-    ...extraColumns,
-    COUNT_COLUMN,
-    ...AMOUNT_COLUMNS,
-  ];
-  return buildTable({ title, columns, groups });
 }
 
 export function buildTable({ title, columns, groups }) {
