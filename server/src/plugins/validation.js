@@ -19,7 +19,9 @@ export async function registerValidation(app) {
   const bodyValidator = createValidator({ schemas, coerceTypes: false });
   const urlValidator = createValidator({ schemas, coerceTypes: true });
   app.setValidatorCompiler(({ schema, httpPart }) =>
-    (httpPart === 'body' ? bodyValidator : urlValidator).compile(schema),
+    httpPart === 'body'
+      ? bodyValidator.compile(schema)
+      : repeatValidation(urlValidator.compile(schema)),
   );
 
   app.setSchemaErrorFormatter(([error], httpPart) =>
@@ -27,4 +29,12 @@ export async function registerValidation(app) {
       ? new NotFoundError('Resource', formatValue(error.data))
       : new InvalidRequestError(describeSchemaError(error, httpPart)),
   );
+}
+
+/** Ajv coerces "Infinity" to a number and skips its range; a second pass refuses that number. */
+function repeatValidation(validateData) {
+  return data =>
+    (validateData(data) && validateData(data)) || {
+      error: validateData.errors,
+    };
 }
