@@ -1,0 +1,13 @@
+import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
+import { FakeWebView } from './FakeWebView';
+import { fakeTokenStore } from './tokenStore';
+
+/** Has the keys of src/platform/index.js, and needs neither a phone nor a browser. */
+export const createFakePlatform = overrides => ({
+  apiUrl: 'https://api.nearkind.test',
+  hideSplashScreen: () => {},
+  tokenStore: fakeTokenStore,
+  SafeAreaProvider: FakeSafeAreaProvider,
+  WebView: FakeWebView,
+  ...overrides,
+});

@@ -1,0 +1,5 @@
+export const createState = () => ({});
+
+export const routes = {};
+
+export const exampleRequests = {};

@@ -1,0 +1,3 @@
+export const LOOPBACK_ADDRESS = '127.0.0.1';
+export const API_PORT = Number(process.env.PORT ?? 3000);
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);

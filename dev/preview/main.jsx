@@ -1,0 +1,25 @@
+import { AppRegistry } from 'react-native';
+import { App } from '../../App';
+import { name as appName } from '../../app.json';
+import { getUrlPath } from '../../src/utils/urls';
+import { createFakePlatform } from '../fakes';
+import { IframeWebView } from './IframeWebView';
+import './preview.css';
+
+const platform = createFakePlatform({
+  apiUrl: window.location.origin,
+  WebView: IframeWebView,
+});
+
+// Tests sign in by opening an address that ends in #token=…&userId=….
+const credentials = new URLSearchParams(window.location.hash.slice(1));
+if (credentials.has('token')) {
+  await platform.tokenStore.saveCredentials(Object.fromEntries(credentials));
+  window.history.replaceState(null, '', getUrlPath(window.location.href));
+}
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+  initialProps: { platform },
+});

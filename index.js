@@ -1,0 +1,9 @@
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { platform } from './src/platform';
+
+const PhoneApp = () => <App platform={platform} />;
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -1,0 +1,94 @@
+import { useEffect, useRef, useState } from 'react';
+import { BackHandler, Linking, StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { hasSameOrigin } from '../utils/urls';
+
+const EXTERNAL_URL_PATTERN = /^(https|mailto):/;
+
+const openExternalUrl = url => {
+  if (EXTERNAL_URL_PATTERN.test(url)) {
+    // Rejects when no installed app handles the scheme; the page stays as it is.
+    Linking.openURL(url).catch(() => {});
+  }
+};
+
+/**
+ * A WebView whose top frame stays on the origin of `url`. `onNavigate` receives
+ * each URL that it opens there, and `onMessage` each string that a page posts.
+ */
+export const OriginWebView = ({
+  url,
+  title,
+  onNavigate,
+  onMessage,
+  onLoadStart,
+  onLoad,
+  onHttpError,
+  onError,
+}) => {
+  const webViewRef = useRef(null);
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  useEffect(() => {
+    if (!canGoBack) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        webViewRef.current.goBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [canGoBack]);
+
+  const shouldStartLoad = request => {
+    // Stripe's fields and a bank's 3-D Secure page are sub-frames on other origins.
+    if (request.isTopFrame === false || hasSameOrigin(request.url, url)) {
+      return true;
+    }
+    openExternalUrl(request.url);
+    return false;
+  };
+
+  const handleNavigation = navigation => {
+    setCanGoBack(navigation.canGoBack);
+    if (hasSameOrigin(navigation.url, url)) {
+      onNavigate(navigation.url);
+    }
+  };
+
+  const handleMessage = ({ nativeEvent }) => {
+    if (hasSameOrigin(nativeEvent.url, url)) {
+      onMessage(nativeEvent.data);
+    }
+  };
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={{ uri: url }}
+      accessibilityLabel={title}
+      // The library opens anything outside this list in the browser, sub-frames included.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={shouldStartLoad}
+      onOpenWindow={({ nativeEvent }) => openExternalUrl(nativeEvent.targetUrl)}
+      onNavigationStateChange={handleNavigation}
+      onMessage={handleMessage}
+      onLoadStart={() => onLoadStart()}
+      onLoad={() => onLoad()}
+      onError={() => onError()}
+      onHttpError={({ nativeEvent }) => onHttpError(nativeEvent.statusCode)}
+      onContentProcessDidTerminate={() => onError()}
+      onRenderProcessGone={() => onError()}
+      allowsBackForwardNavigationGestures
+      allowsLinkPreview={false}
+      style={styles.webView}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  webView: { backgroundColor: 'transparent' },
+});

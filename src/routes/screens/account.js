@@ -1,0 +1,8 @@
+export const accountScreens = [
+  {
+    name: 'Account',
+    component: () => null,
+    path: 'account',
+    tabIcon: 'account-circle',
+  },
+];

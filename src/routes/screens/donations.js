@@ -1,0 +1,8 @@
+export const donationScreens = [
+  {
+    name: 'Donations',
+    component: () => null,
+    path: 'donations',
+    tabIcon: 'hand-heart',
+  },
+];

@@ -1,0 +1,3 @@
+export const homeScreens = [
+  { name: 'Home', component: () => null, path: '', tabIcon: 'home-variant' },
+];

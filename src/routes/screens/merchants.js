@@ -1,0 +1,8 @@
+export const merchantScreens = [
+  {
+    name: 'Merchants',
+    component: () => null,
+    path: 'merchants',
+    tabIcon: 'storefront',
+  },
+];
