@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { requestJson } from './requests.js';
+import { requestJson, sendRequest } from './requests.js';
 
 // The example in appendix B of RFC 7636.
 export const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
@@ -44,6 +44,12 @@ export function signUp(app, fields) {
 
 export function signIn(app, { email, password }) {
   return startSession(app, '/auth/sign-in', { email, password });
+}
+
+/** Returns 200 while the session of `user` is valid, and 401 afterwards. */
+export async function getProfileStatus(app, user) {
+  const response = await sendRequest(app, user, 'GET /me');
+  return response.statusCode;
 }
 
 export function getHeading(response) {

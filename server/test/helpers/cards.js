@@ -1,4 +1,11 @@
+import assert from 'node:assert/strict';
 import { appendCheckDigit } from '../../dev/fake-payments/card-numbers.js';
+import {
+  chooseFirstCharity,
+  createCharity,
+  createSupporter,
+} from './factories.js';
+import { buildPurchase, importTransactions } from './feeds.js';
 import { requestJson, sendRequest } from './requests.js';
 
 let sequenceNumber = 0;
@@ -50,4 +57,21 @@ export function removeCard(app, user, card) {
 export async function listCards(app, user) {
   const { items } = await requestJson(app, user, 'GET /cards');
   return items;
+}
+
+/** Imports a purchase on `card` at `occurredAt`, and returns whether it made a donation. */
+export async function earnsDonation(app, merchant, fields) {
+  const purchase = buildPurchase(app, fields);
+  const report = await importTransactions(app, merchant, [purchase]);
+  assert.equal(report.storedCount, 1);
+  return report.donationCount === 1;
+}
+
+/** A supporter with an active charity and one card, linked through the routes with `fields`. */
+export async function createCardholder(app, fields) {
+  const user = await createSupporter(app);
+  await chooseFirstCharity(app, user, await createCharity(app));
+  const cardNumber = generateCardNumber();
+  const card = await linkCard(app, user, { cardNumber, ...fields });
+  return { user, card, cardNumber };
 }

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createFakePaymentProvider } from '../../dev/fake-payments/provider.js';
+
+async function createSetup(provider) {
+  return provider.createSetup(await provider.createCustomer());
+}
+
+for (const [cardNumber, message] of [
+  ['4000000000000002', 'Your card was declined.'],
+  ['4242424242424241', 'Your card number is incorrect.'],
+]) {
+  test(`refuses ${cardNumber}: ${message}`, async () => {
+    const provider = createFakePaymentProvider();
+    const setupId = await createSetup(provider);
+
+    assert.throws(() => provider.confirmSetup({ setupId, cardNumber }), {
+      statusCode: 402,
+      message,
+    });
+  });
+}
+
+test('accepts the setup id of an earlier run', async () => {
+  const setupId = await createFakePaymentProvider().createSetup('cus_earlier');
+  const provider = createFakePaymentProvider();
+
+  const paymentMethodId = provider.confirmSetup({
+    setupId,
+    cardNumber: '4242 4242 4242 4242',
+    expMonth: 8,
+    expYear: 2029,
+  });
+
+  assert.deepEqual(await provider.findCard(paymentMethodId), {
+    customerId: 'cus_earlier',
+    fingerprint: 'fp477bba133c1822',
+    brand: 'visa',
+    last4: '4242',
+    expMonth: 8,
+    expYear: 2029,
+  });
+});

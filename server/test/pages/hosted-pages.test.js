@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { createTestApp } from '../helpers/app.js';
+import { CODE_CHALLENGE, getHeading } from '../helpers/auth.js';
+
+const app = await createTestApp({
+  environment: { OPERATOR_NAME: 'Smith & <Sons>' },
+});
+
+const LEGAL_URLS = ['/legal/terms', '/legal/privacy', '/legal/card-terms'];
+const PAGE_URLS = [
+  `/auth/sign-in?codeChallenge=${CODE_CHALLENGE}`,
+  `/auth/sign-up?codeChallenge=${CODE_CHALLENGE}`,
+  '/auth/callback',
+  '/auth/forgot-password',
+  '/account/delete',
+  ...LEGAL_URLS,
+];
+
+for (const url of PAGE_URLS) {
+  test(`serves ${url} with no cookie, no caching and a strict CSP`, async () => {
+    const { statusCode, headers } = await app.inject(url);
+
+    assert.equal(statusCode, 200);
+    assert.equal(headers['set-cookie'], undefined);
+    assert.equal(headers['cache-control'], 'no-store');
+    assert.match(headers['content-security-policy'], /^default-src 'none';/);
+    assert.doesNotMatch(headers['content-security-policy'], /unsafe|https:/);
+  });
+}
+
+for (const url of LEGAL_URLS) {
+  test(`names the configured operator, escaped, on ${url}`, async () => {
+    const response = await app.inject(url);
+
+    assert.match(response.body, /Smith &amp; &lt;Sons&gt;/);
+  });
+}
+
+test('answers a missing codeChallenge with a page', async () => {
+  const response = await app.inject('/auth/sign-in');
+
+  assert.equal(response.statusCode, 400);
+  assert.equal(getHeading(response), 'This link doesn’t work');
+});
+
+test('serves every font that the stylesheet names', async () => {
+  const stylesheet = await app.inject('/static/theme.css');
+  const matches = [...stylesheet.body.matchAll(/url\('(.+?)'\)/g)];
+
+  const responses = await Promise.all(
+    matches.map(([, url]) => app.inject(url)),
+  );
+
+  const statusCodes = new Set(responses.map(response => response.statusCode));
+  assert.deepEqual([...statusCodes], [200]);
+});
