@@ -9,7 +9,7 @@ import { registerRateLimit } from './rate-limit.js';
 const MODULES_URL = new URL('../modules/', import.meta.url);
 const FONTS_URL = new URL(
   '.',
-  import.meta.resolve('@expo-google-fonts/inter/package.json'),
+  import.meta.resolve('@fontsource-variable/inter/index.css'),
 );
 
 const PAGE_CSP_DIRECTIVES = {

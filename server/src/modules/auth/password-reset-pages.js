@@ -46,6 +46,7 @@ export function registerPasswordResetPages(app) {
       if (!userToken) {
         return sendExpiredPage(reply);
       }
+      reply.locals = { email: userToken.email };
     },
     async handleSubmit(request, reply) {
       if (!(await resetPassword(app, request.body))) {

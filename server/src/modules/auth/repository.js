@@ -33,7 +33,8 @@ export async function createUserToken(db, { now, ...fields }) {
 export function findUserToken(db, { token, purpose, now }) {
   return queryRow(
     db,
-    'SELECT user_id FROM user_tokens WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3',
+    `SELECT user_id, email FROM user_tokens JOIN users ON users.id = user_id
+     WHERE token_hash = $1 AND purpose = $2 AND expires_at > $3`,
     [hashToken(token), purpose, now],
   );
 }

@@ -1,7 +1,6 @@
 import { runInTransaction } from '../../lib/database.js';
-import { ApiError } from '../../lib/errors.js';
 import { setActiveCharity } from '../charities/service.js';
-import { findPostalCode } from '../postal/lookup.js';
+import { findPostalCode, getPostalCode } from '../postal/lookup.js';
 import {
   DeletedUserError,
   findUser,
@@ -47,12 +46,4 @@ function getHomeFields(code) {
   }
   const { postalCode, lat, lng } = getPostalCode(code);
   return { postalCode, homeLat: lat, homeLng: lng };
-}
-
-function getPostalCode(code) {
-  const center = findPostalCode(code);
-  if (!center) {
-    throw new ApiError(404, 'postal_code_not_found', 'Postal code not found');
-  }
-  return center;
 }

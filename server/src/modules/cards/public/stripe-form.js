@@ -63,7 +63,7 @@ function mountPaymentElement(container) {
   const elements = stripe.elements({
     clientSecret,
     appearance: buildAppearance(),
-    fonts: [{ cssSrc: `${window.location.origin}/static/theme.css` }],
+    fonts: [{ cssSrc: `${window.location.origin}/static/fonts/index.css` }],
   });
   const paymentElement = elements.create('payment', PAYMENT_ELEMENT_OPTIONS);
   paymentElement.once('ready', () =>

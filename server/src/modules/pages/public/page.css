@@ -91,14 +91,18 @@ button:active {
 .page footer {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 6px;
   align-items: center;
   justify-content: center;
   color: var(--on-surface-variant);
   font-size: 0.8125rem;
 }
 
+.page footer a {
+  padding: 0 8px;
+}
+
 h1 {
+  text-wrap: balance;
   font-size: 1.75rem;
   font-weight: 800;
   line-height: 1.21;

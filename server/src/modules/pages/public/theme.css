@@ -1,26 +1,5 @@
-@font-face {
-  font-family: Inter;
-  font-weight: 400;
-  font-display: swap;
-  src: url('/static/fonts/400Regular/Inter_400Regular.ttf');
-}
-
-@font-face {
-  font-family: Inter;
-  font-weight: 600;
-  font-display: swap;
-  src: url('/static/fonts/600SemiBold/Inter_600SemiBold.ttf');
-}
-
-@font-face {
-  font-family: Inter;
-  font-weight: 800;
-  font-display: swap;
-  src: url('/static/fonts/800ExtraBold/Inter_800ExtraBold.ttf');
-}
-
 :root {
-  --font-family: Inter, system-ui, sans-serif;
+  --font-family: 'Inter Variable', system-ui, sans-serif;
   --surface: #ffffff;
   --on-surface: #0f1f2e;
   --on-surface-variant: #55626f;
