@@ -1,11 +1,15 @@
 import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeWebView } from './FakeWebView';
+import { createFakeLocation } from './location';
+import { createFakePermissions } from './permissions';
 import { fakeTokenStore } from './tokenStore';
 
 /** Has the keys of src/platform/index.js, and needs neither a phone nor a browser. */
 export const createFakePlatform = overrides => ({
   apiUrl: 'https://api.nearkind.test',
   hideSplashScreen: () => {},
+  location: createFakeLocation(),
+  permissions: createFakePermissions(),
   tokenStore: fakeTokenStore,
   SafeAreaProvider: FakeSafeAreaProvider,
   WebView: FakeWebView,
