@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatRate } from '../../utils/numbers';
+import { Text } from '../common';
+
+export const describeRateChange = (t, { rateBps, effectiveRateBps }) =>
+  t('merchants:events.rateChangeLabel', {
+    usualRate: formatRate(rateBps),
+    rate: formatRate(effectiveRateBps),
+  });
+
+/** "3% → 5%" */
+export const RateChange = ({ event }) => {
+  const { t } = useTranslation('merchants');
+  return (
+    <Text variant="caption" color="onSurfaceVariant">
+      {t('events.rateFrom', { usualRate: formatRate(event.rateBps) })}
+      <Text variant="heading" color="textLink">
+        {formatRate(event.effectiveRateBps)}
+      </Text>
+    </Text>
+  );
+};
+
+/** The end of an event's row: its RateChange, and a note where the ceiling applies. */
+export const EventRate = ({ event }) => {
+  const { t } = useTranslation('merchants');
+  return (
+    <View style={styles.rate}>
+      <RateChange event={event} />
+      {event.isRateCapped && (
+        <Text variant="labelSmall" color="onSurfaceVariant">
+          {t('events.rateLimit', { rate: formatRate(event.effectiveRateBps) })}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  rate: { alignItems: 'flex-end', maxWidth: '40%' },
+});

@@ -1,0 +1,37 @@
+import { queryKeys } from '../api/queryKeys';
+
+// The data of each of these queries is a list of pages, one page or one merchant.
+const MERCHANT_QUERIES = {
+  queryKey: queryKeys.merchants.all,
+  predicate: query => query.state.data !== undefined,
+};
+
+const listMerchants = data =>
+  data.pages?.flatMap(listMerchants) ?? data.items ?? [data];
+
+const mapMerchants = (data, transform) => {
+  if (data.pages) {
+    return {
+      ...data,
+      pages: data.pages.map(page => mapMerchants(page, transform)),
+    };
+  }
+  return data.items
+    ? { ...data, items: data.items.map(transform) }
+    : transform(data);
+};
+
+export const findCachedMerchant = (queryClient, merchantId) =>
+  queryClient
+    .getQueriesData(MERCHANT_QUERIES)
+    .flatMap(([, data]) => listMerchants(data))
+    .find(merchant => merchant.id === merchantId);
+
+/** Every other merchant keeps its identity, so only one list row renders again. */
+export const updateCachedMerchant = (queryClient, merchantId, fields) => {
+  queryClient.setQueriesData(MERCHANT_QUERIES, data =>
+    mapMerchants(data, merchant =>
+      merchant.id === merchantId ? { ...merchant, ...fields } : merchant,
+    ),
+  );
+};

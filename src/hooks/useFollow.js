@@ -1,0 +1,37 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { queryKeys } from '../api/queryKeys';
+import { useSession } from '../context/SessionContext';
+import { followMerchant, unfollowMerchant } from '../services/merchants';
+import { showErrorToast } from '../utils/toast';
+import { updateCachedMerchant } from './merchantCache';
+
+/**
+ * `isFollowed` is the requested state while a request is pending. The cache gets
+ * only confirmed states, so a failure rolls back and is never saved for offline use.
+ */
+export const useFollow = merchant => {
+  const { httpClient } = useSession();
+  const queryClient = useQueryClient();
+
+  const mutation = useMutation({
+    // Requests in one scope run in order, so the last tap decides.
+    scope: { id: `follow:${merchant.id}` },
+    mutationFn: shouldFollow =>
+      shouldFollow
+        ? followMerchant(httpClient, merchant.id)
+        : unfollowMerchant(httpClient, merchant.id),
+    onSuccess: async (_, isFollowed) => {
+      await queryClient.cancelQueries({ queryKey: queryKeys.merchants.all });
+      updateCachedMerchant(queryClient, merchant.id, { isFollowed });
+      queryClient.invalidateQueries({ queryKey: queryKeys.merchants.all });
+      queryClient.invalidateQueries({ queryKey: queryKeys.events.all });
+      queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+    },
+    onError: error => showErrorToast(error.message),
+  });
+
+  const isFollowed = mutation.isPending
+    ? mutation.variables
+    : merchant.isFollowed;
+  return { isFollowed, toggleFollow: () => mutation.mutate(!isFollowed) };
+};

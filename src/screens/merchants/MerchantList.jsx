@@ -1,0 +1,48 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { NextPageFooter } from '../../components/merchants/NextPageFooter';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { spacing } from '../../theme';
+import { MerchantListItem } from './MerchantListItem';
+
+export const MerchantList = ({ listQuery, onOpenMerchant }) => {
+  const listRef = useRef(null);
+  const { isRefreshing, onRefresh } = usePullToRefresh(listQuery);
+  useScrollToTop(listRef);
+
+  const loadNextPage = () => {
+    if (listQuery.hasNextPage) {
+      listQuery.fetchNextPage({ cancelRefetch: false });
+    }
+  };
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="merchant-list"
+      data={listQuery.data.merchants}
+      keyExtractor={merchant => merchant.id}
+      renderItem={({ item }) => (
+        <MerchantListItem merchant={item} onOpen={onOpenMerchant} />
+      )}
+      ListFooterComponent={<NextPageFooter query={listQuery} />}
+      onEndReached={loadNextPage}
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
+  },
+});

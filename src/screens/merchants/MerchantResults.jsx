@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState, SkeletonList } from '../../components/common';
+import { ScrollArea } from '../../components/merchants/ScrollArea';
+import { MapResults } from './MapResults';
+import { MerchantList } from './MerchantList';
+
+export const MerchantResults = ({
+  viewMode,
+  listQuery,
+  filters,
+  emptyResult,
+  ...mapProps
+}) => {
+  const { t } = useTranslation('merchants');
+  const navigation = useNavigation();
+  const openMerchant = useCallback(
+    merchant =>
+      navigation.navigate('MerchantDetail', { merchantId: merchant.id }),
+    [navigation],
+  );
+
+  if (!listQuery.data) {
+    return (
+      <ScrollArea>
+        {listQuery.isLoadingError ? (
+          <ErrorState
+            title={t('results.loadFailed')}
+            onRetry={listQuery.refetch}
+          />
+        ) : (
+          <SkeletonList />
+        )}
+      </ScrollArea>
+    );
+  }
+  if (viewMode === 'map') {
+    return (
+      <MapResults
+        result={listQuery.data}
+        filters={filters}
+        emptyResult={emptyResult}
+        onOpenMerchant={openMerchant}
+        {...mapProps}
+      />
+    );
+  }
+  if (listQuery.data.totalCount === 0) {
+    return (
+      <ScrollArea>
+        {listQuery.isPlaceholderData ? (
+          <SkeletonList />
+        ) : (
+          <EmptyState {...emptyResult} />
+        )}
+      </ScrollArea>
+    );
+  }
+  // The key scrolls the list to the top when the filters change.
+  return (
+    <MerchantList
+      key={JSON.stringify(filters)}
+      listQuery={listQuery}
+      onOpenMerchant={openMerchant}
+    />
+  );
+};

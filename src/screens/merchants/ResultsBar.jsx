@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Switch, Text, Touchable } from '../../components/common';
+import { spacing } from '../../theme';
+import { formatDistance } from '../../utils/numbers';
+
+/** The origin shown is that of `result`, so it is also true of saved data. */
+export const ResultsBar = ({
+  result,
+  viewMode,
+  inputs,
+  isLocating,
+  onChange,
+  onChangeOrigin,
+}) => {
+  const { t } = useTranslation('merchants');
+  const origin = result?.origin;
+  const originText = origin
+    ? t(`origin.${origin.type}`, {
+        postalCode: origin.postalCode,
+        city: origin.city,
+      })
+    : t(isLocating ? 'origin.locating' : 'origin.change');
+
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        accessibilityHint={t('origin.change')}
+        onPress={onChangeOrigin}
+        style={styles.summary}
+      >
+        {result && (
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            aria-live="polite"
+            numberOfLines={1}
+          >
+            {t(`results.${viewMode}`, {
+              count: result.totalCount,
+              radius: formatDistance(inputs.radiusKm),
+            })}
+          </Text>
+        )}
+        <View style={styles.origin}>
+          <Icon
+            name={origin?.type === 'coordinates' ? 'near-me' : 'map-marker'}
+            size={14}
+            color="textLink"
+          />
+          <Text
+            variant="captionStrong"
+            color="textLink"
+            numberOfLines={1}
+            style={styles.originText}
+          >
+            {originText}
+          </Text>
+        </View>
+      </Touchable>
+      <Switch
+        label={t('filters.followedOnly')}
+        isChecked={inputs.followed}
+        onChange={followed => onChange({ followed })}
+        style={styles.followedSwitch}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  summary: { flex: 1, justifyContent: 'center' },
+  origin: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxxs },
+  originText: { flexShrink: 1 },
+  followedSwitch: { maxWidth: '50%' },
+});

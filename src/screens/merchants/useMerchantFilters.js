@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+
+export const RADIUS_OPTIONS_KM = [5, 10, 25, 50];
+
+const DEFAULT_RADIUS_KM = 10;
+const SEARCH_DEBOUNCE_MS = 250;
+const EMPTY_INPUTS = { searchText: '', category: undefined, followed: false };
+
+/** `inputs` is what the controls show, and `filters` is what the server is asked for. */
+export const useMerchantFilters = () => {
+  const [inputs, setInputs] = useState({
+    ...EMPTY_INPUTS,
+    radiusKm: DEFAULT_RADIUS_KM,
+  });
+  const { searchText, ...selections } = inputs;
+  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const updateInputs = changes =>
+    setInputs(current => ({ ...current, ...changes }));
+
+  return {
+    inputs,
+    filters: { ...selections, query: (searchText && query) || undefined },
+    updateInputs,
+    clearFilters: () => updateInputs(EMPTY_INPUTS),
+  };
+};
