@@ -21,7 +21,7 @@ const selectPagedEvents = data => removePastEvents(getPageItems(data));
 export const useFollowedEvents = () => {
   const { httpClient } = useSession();
   return useQuery({
-    queryKey: queryKeys.events.list({ isFirstPageOnly: true }),
+    queryKey: queryKeys.events.upcoming,
     queryFn: () => fetchEvents(httpClient, { followed: true }),
     select: selectEvents,
   });

@@ -41,7 +41,6 @@ const useCoordinatesOptions = () => {
       return current;
     },
     staleTime: POSITION_STALE_TIME_MS,
-    refetchOnWindowFocus: 'always',
   };
 };
 

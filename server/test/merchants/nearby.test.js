@@ -210,6 +210,7 @@ for (const [search, expectedMessage] of [
   ['lat=0&lng=-181', /^lng must be between -180 and 180, received -181$/],
   ['lat=north&lng=0', /^lat must be/],
   ['lat=&lng=0', /^lat must be/],
+  ['lat=Infinity&lng=0', /^lat must be/],
   ['lat=40', /^lng is required/],
   ['lng=-73', /^lat is required/],
   ['lat=0&lng=0&radiusKm=0', /^radiusKm must be/],
