@@ -1,0 +1,97 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../theme';
+import { formatDate, formatMonthDay } from '../../utils/dates';
+import { formatMoney } from '../../utils/numbers';
+import {
+  CategoryIcon,
+  ListItem,
+  MultiplierBadge,
+  StatusChip,
+  Text,
+} from '../common';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
+const DonationAmount = ({ donation, style }) => (
+  <View style={style}>
+    <View style={styles.amounts}>
+      {donation.netDonationCents !== donation.donationCents && (
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          style={styles.originalAmount}
+        >
+          {formatMoney(donation.donationCents)}
+        </Text>
+      )}
+      <Text variant="heading">{formatMoney(donation.netDonationCents)}</Text>
+    </View>
+    <StatusChip status={donation.status} />
+  </View>
+);
+
+/** `isCompact` omits the charity. `onPress` receives `donation`. */
+export const DonationListItem = memo(
+  ({ donation, isCompact = false, onPress }) => {
+    const { t } = useTranslation('donations');
+    const isStacked =
+      useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+    const isDoubled = donation.multiplier > 1;
+    const purchase = formatMoney(donation.purchaseCents);
+
+    return (
+      <ListItem
+        aria-label={t(isDoubled ? 'row.doubledLabel' : 'row.label', {
+          merchant: donation.merchantName,
+          amount: formatMoney(donation.netDonationCents),
+          charity: donation.charityName,
+          status: t(`common:status.${donation.status}`),
+          purchase,
+          date: formatDate(donation.localDate),
+        })}
+        leading={<CategoryIcon category={donation.merchantCategory} />}
+        title={donation.merchantName}
+        titleAccessory={isDoubled && <MultiplierBadge />}
+        subtitle={t('row.subtitle', {
+          date: formatMonthDay(donation.localDate),
+          purchase,
+        })}
+        trailing={
+          !isStacked && (
+            <DonationAmount donation={donation} style={styles.trailing} />
+          )
+        }
+        onPress={() => onPress(donation)}
+        style={!isCompact && styles.threeLineRow}
+      >
+        {!isCompact && (
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={isStacked ? 2 : 1}
+          >
+            {donation.charityName}
+          </Text>
+        )}
+        {isStacked && (
+          <DonationAmount donation={donation} style={styles.stacked} />
+        )}
+      </ListItem>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  threeLineRow: { paddingVertical: spacing.xs },
+  trailing: { alignItems: 'flex-end', gap: spacing.xxs },
+  stacked: { alignItems: 'flex-start', gap: spacing.xxs },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xxs,
+  },
+  originalAmount: { textDecorationLine: 'line-through' },
+});

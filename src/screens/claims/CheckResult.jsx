@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  ListGroup,
+  PromptCard,
+  Section,
+  Text,
+  useAnnouncement,
+} from '../../components/common';
+import { DonationListItem } from '../../components/donations/DonationListItem';
+import { spacing } from '../../theme';
+import { formatMonthDay } from '../../utils/dates';
+import { formatMoney } from '../../utils/numbers';
+import { ClaimAction } from './ClaimAction';
+import {
+  buildOutcomeMessage,
+  getNextScreen,
+  isUnmatched,
+  OUTCOME_APPEARANCES,
+} from './outcomes';
+
+export const CheckResult = ({ check, purchase, card }) => {
+  const { t } = useTranslation('donations');
+  const navigation = useNavigation();
+  const { outcome, donations } = check;
+  const { icon, tone } = OUTCOME_APPEARANCES[outcome];
+  const nextScreen = getNextScreen(check, card);
+  const hasClaimAction = check.isClaimable || check.claimId !== null;
+  const title = t(`outcome.${outcome}.title`);
+  useAnnouncement(title);
+
+  const openNextScreen = () =>
+    navigation.navigate(
+      nextScreen,
+      nextScreen === 'MerchantDetail'
+        ? { merchantId: purchase.merchantId }
+        : undefined,
+    );
+
+  return (
+    <Section title={t('result.title')}>
+      <PromptCard
+        icon={icon}
+        tone={tone}
+        title={title}
+        message={t('claims.purchase', {
+          date: formatMonthDay(purchase.purchaseDate),
+          amount: formatMoney(purchase.amountCents),
+          card: card ? t('common:cardLabel', card) : t('form.unlinkedCard'),
+        })}
+        style={styles.card}
+      >
+        <Text color="onSurfaceVariant">
+          {buildOutcomeMessage(t, check, purchase.amountCents)}
+        </Text>
+        {nextScreen && (
+          <Button
+            label={t(`outcome.${outcome}.action`)}
+            onPress={openNextScreen}
+          />
+        )}
+        {hasClaimAction && (
+          <ClaimAction purchase={purchase} hasClaim={check.claimId !== null} />
+        )}
+      </PromptCard>
+      {donations.length > 0 && (
+        <Section
+          isCompact
+          title={t(
+            isUnmatched(check)
+              ? 'result.similarDonations'
+              : 'result.matchedDonations',
+            { count: donations.length },
+          )}
+          style={styles.donations}
+        >
+          <ListGroup>
+            {donations.map(donation => (
+              <DonationListItem
+                key={donation.id}
+                donation={donation}
+                onPress={({ id }) =>
+                  navigation.navigate('DonationDetail', { donationId: id })
+                }
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+  donations: { marginTop: spacing.md },
+});

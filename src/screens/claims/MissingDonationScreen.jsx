@@ -1,0 +1,69 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ErrorState,
+  IconTile,
+  ListGroup,
+  ListItem,
+  NavigationHeader,
+  Screen,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+} from '../../components/common';
+import { useCardHistory, useClaims } from '../../hooks/useClaims';
+import { radii, useReducedMotion } from '../../theme';
+import { PurchaseChecker } from './PurchaseChecker';
+
+export const MissingDonationScreen = ({ navigation }) => {
+  const { t } = useTranslation('donations');
+  const scrollRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  const cardsQuery = useCardHistory();
+  const { data: claims = [] } = useClaims();
+  const openClaimCount = claims.filter(claim => claim.status === 'open').length;
+
+  const scrollToResult = ({ nativeEvent }) =>
+    scrollRef.current?.scrollTo({
+      y: nativeEvent.layout.y,
+      animated: !isMotionReduced,
+    });
+
+  return (
+    <Screen
+      header={<NavigationHeader title={t('check.title')} />}
+      scrollRef={scrollRef}
+    >
+      {cardsQuery.isLoadingError ? (
+        <ErrorState
+          title={t('check.errorTitle')}
+          onRetry={cardsQuery.refetch}
+        />
+      ) : (
+        <Text color="onSurfaceVariant">{t('check.introduction')}</Text>
+      )}
+      {cardsQuery.isPending && (
+        <Skeleton>
+          <SkeletonBlock height={350} radius={radii.card} />
+        </Skeleton>
+      )}
+      {cardsQuery.data && (
+        <PurchaseChecker
+          cards={cardsQuery.data}
+          onResultLayout={scrollToResult}
+        />
+      )}
+      {claims.length > 0 && (
+        <ListGroup>
+          <ListItem
+            leading={<IconTile icon="file-search" />}
+            title={t('claims.title')}
+            subtitle={t('claims.openCount', { count: openClaimCount })}
+            hasChevron
+            onPress={() => navigation.navigate('Claims')}
+          />
+        </ListGroup>
+      )}
+    </Screen>
+  );
+};

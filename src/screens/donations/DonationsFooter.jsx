@@ -1,0 +1,127 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  EmptyState,
+  ErrorState,
+  IconTile,
+  ListGroup,
+  ListItem,
+  Notice,
+  PromptCard,
+  SkeletonList,
+} from '../../components/common';
+import { spacing } from '../../theme';
+import { formatMoney } from '../../utils/numbers';
+
+const EarlierYearLink = ({
+  total: { year, totalCents, donationCount },
+  onSelectYear,
+}) => {
+  const { t } = useTranslation('donations');
+  return (
+    <ListGroup style={styles.block}>
+      <ListItem
+        leading={<IconTile icon="history" />}
+        title={t('list.earlierYear', { year })}
+        subtitle={t('list.earlierYearTotal', {
+          amount: formatMoney(totalCents),
+          count: donationCount,
+        })}
+        hasChevron
+        onPress={() => onSelectYear(year)}
+      />
+    </ListGroup>
+  );
+};
+
+const ListEnd = ({ summary, year, onSelectYear }) => {
+  const { t } = useTranslation('donations');
+  const navigation = useNavigation();
+  const merchantsAction = {
+    label: t('list.findMerchants'),
+    onPress: () => navigation.navigate('Merchants'),
+  };
+  const earlierTotal = summary.years.find(total => total.year < year);
+
+  if (summary.years.length === 0) {
+    return (
+      <EmptyState
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={merchantsAction}
+        secondaryAction={{
+          label: t('list.howItWorks'),
+          onPress: () => navigation.navigate('HowItWorks'),
+        }}
+        style={styles.placeholder}
+      />
+    );
+  }
+  return (
+    <>
+      {summary.months.length === 0 && (
+        <PromptCard
+          icon="hand-heart"
+          title={t('list.emptyYearTitle', { year })}
+          message={t('list.emptyMessage')}
+          action={merchantsAction}
+          style={styles.block}
+        />
+      )}
+      {earlierTotal && (
+        <EarlierYearLink total={earlierTotal} onSelectYear={onSelectYear} />
+      )}
+    </>
+  );
+};
+
+/** What follows the loaded rows: a loading, error or empty state, or a link to the year before. */
+export const DonationsFooter = ({
+  listQuery,
+  summaryQuery,
+  onRetry,
+  ...listEndProps
+}) => {
+  const { t } = useTranslation('donations');
+
+  if (listQuery.isLoadingError) {
+    return (
+      <ErrorState
+        title={t('list.errorTitle')}
+        message={t('list.errorMessage')}
+        onRetry={onRetry}
+        style={styles.placeholder}
+      />
+    );
+  }
+  if (listQuery.isFetchNextPageError && !listQuery.isFetching) {
+    return (
+      <Notice
+        tone="danger"
+        message={t('list.nextPageError')}
+        action={{
+          label: t('common:tryAgain'),
+          onPress: () => listQuery.fetchNextPage(),
+        }}
+        style={styles.block}
+      />
+    );
+  }
+  if (listQuery.isPending || listQuery.isFetchingNextPage) {
+    return (
+      <SkeletonList
+        rowCount={listQuery.isPending ? 5 : 2}
+        style={styles.block}
+      />
+    );
+  }
+  return summaryQuery.data && !listQuery.hasNextPage ? (
+    <ListEnd summary={summaryQuery.data} {...listEndProps} />
+  ) : null;
+};
+
+const styles = StyleSheet.create({
+  block: { marginTop: spacing.lg },
+  placeholder: { minHeight: 520 },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton, PickerChip } from '../../components/common';
+import { spacing } from '../../theme';
+
+export const FilterBar = ({
+  filter,
+  charityOptions,
+  yearOptions,
+  onChange,
+  onShare,
+}) => {
+  const { t } = useTranslation('donations');
+  return (
+    <View style={styles.bar}>
+      <PickerChip
+        label={t('filter.charity')}
+        icon="heart-outline"
+        options={charityOptions}
+        value={filter.charityId}
+        onChange={charityId => onChange({ charityId })}
+      />
+      <PickerChip
+        label={t('filter.year')}
+        icon="calendar-blank-outline"
+        options={yearOptions}
+        value={filter.year}
+        onChange={year => onChange({ year })}
+        style={styles.yearChip}
+      />
+      {onShare && (
+        <IconButton
+          icon="share-variant-outline"
+          variant="plain"
+          color="textLink"
+          label={t('share.title')}
+          onPress={onShare}
+          style={styles.shareButton}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  yearChip: { flexShrink: 0 },
+  shareButton: { marginLeft: 'auto' },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import {
+  BottomSheet,
+  Button,
+  Footnote,
+  GradientCard,
+  Notice,
+  Text,
+} from '../../components/common';
+import {
+  useExportDonations,
+  useShareText,
+} from '../../hooks/useDonationSharing';
+import { useIsOffline } from '../../hooks/useOffline';
+import { formatMoney } from '../../utils/numbers';
+
+const ShareOptions = ({ filter, charityName, totalCents }) => {
+  const { t } = useTranslation('donations');
+  const isOffline = useIsOffline();
+  const textShare = useShareText();
+  const csvExport = useExportDonations();
+  const lastAttempt =
+    textShare.submittedAt > csvExport.submittedAt ? textShare : csvExport;
+  const message = t(
+    filter.year ? 'share.yearMessage' : 'share.allYearsMessage',
+    {
+      amount: formatMoney(totalCents),
+      charity: charityName ?? t('share.anyCharity'),
+      year: filter.year,
+    },
+  );
+
+  return (
+    <>
+      <Text role="heading" variant="title">
+        {t('share.title')}
+      </Text>
+      <GradientCard gradient="chart">
+        <Text variant="heading" color="onGradient">
+          {message}
+        </Text>
+      </GradientCard>
+      {lastAttempt.isError && (
+        <Notice tone="danger" message={t('share.error')} />
+      )}
+      <Button
+        icon="share-variant"
+        label={t('share.shareTotal')}
+        onPress={() => textShare.mutate(message)}
+      />
+      <Button
+        variant="secondary"
+        icon="file-delimited-outline"
+        label={t('share.exportCsv')}
+        disabled={isOffline}
+        isLoading={csvExport.isPending}
+        onPress={() => csvExport.mutate(filter)}
+      />
+      <Footnote>
+        {t(isOffline ? 'share.exportOffline' : 'share.exportNote')}
+      </Footnote>
+    </>
+  );
+};
+
+/** Stays open under the system's share sheet, which iOS would dismiss together with this modal. */
+export const ShareSheet = ({ isVisible, onClose, ...optionProps }) => {
+  const { t } = useTranslation('donations');
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      label={t('share.title')}
+      onClose={onClose}
+    >
+      <ShareOptions {...optionProps} />
+    </BottomSheet>
+  );
+};
