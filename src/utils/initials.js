@@ -4,7 +4,7 @@ const MAX_INITIAL_COUNT = 2;
 export const getInitials = name =>
   name
     .trim()
-    .split(/\s+/)
+    .split(/[\s&+–—-]+/)
     .slice(0, MAX_INITIAL_COUNT)
     .map(word => Array.from(word)[0])
     .join('')

@@ -124,8 +124,6 @@ const useStyles = createThemedStyles(
         minHeight: sizes.touchTarget,
         padding: 0,
         color: colors.onSurface,
-        outlineStyle: 'solid',
-        outlineWidth: 0,
       },
       multilineInput: {
         minHeight: 96,

@@ -1,3 +1,7 @@
+import { HowItWorksScreen } from '../../screens/account/HowItWorksScreen';
+import { AddCardScreen } from '../../screens/cards/AddCardScreen';
+import { CardsScreen } from '../../screens/cards/CardsScreen';
+
 export const accountScreens = [
   {
     name: 'Account',
@@ -5,4 +9,7 @@ export const accountScreens = [
     path: 'account',
     tabIcon: 'account-circle',
   },
+  { name: 'HowItWorks', component: HowItWorksScreen, path: 'how-it-works' },
+  { name: 'Cards', component: CardsScreen, path: 'cards' },
+  { name: 'AddCard', component: AddCardScreen, path: 'cards/add' },
 ];

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SecureCardIllustration } from '../../assets/illustrations';
+import {
+  Button,
+  Card,
+  Checkbox,
+  Footnote,
+  Notice,
+  TextLink,
+} from '../../components/common';
+import { useWriteGuard } from '../../hooks/useOffline';
+import { spacing } from '../../theme';
+import { CardFacts } from './CardFacts';
+
+export const ConsentStep = ({ notice, isLoading, onConsent }) => {
+  const { t } = useTranslation('cards');
+  const navigation = useNavigation();
+  const { isWriteDisabled, disabledMessage } = useWriteGuard();
+  const [hasConsent, setHasConsent] = useState(false);
+
+  return (
+    <>
+      {notice && <Notice message={notice} />}
+      <SecureCardIllustration />
+      <CardFacts />
+      <View style={styles.actions}>
+        <Card>
+          <Checkbox
+            label={t('consent.statement')}
+            isChecked={hasConsent}
+            onChange={setHasConsent}
+            disabled={isLoading}
+          />
+          <TextLink
+            role="link"
+            label={t('consent.terms')}
+            onPress={() =>
+              navigation.navigate('LegalPage', { page: 'card-terms' })
+            }
+            style={styles.termsLink}
+          />
+        </Card>
+        {isWriteDisabled && (
+          <Footnote icon="cloud-off-outline" isCentered>
+            {disabledMessage}
+          </Footnote>
+        )}
+        <Button
+          label={t('consent.continue')}
+          isLoading={isLoading}
+          disabled={!hasConsent || isWriteDisabled}
+          onPress={onConsent}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.md, marginTop: 'auto' },
+  termsLink: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.md,
+    marginLeft: 36,
+  },
+});
