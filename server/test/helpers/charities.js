@@ -1,4 +1,4 @@
-import { ADMIN, requestJson } from './requests.js';
+import { ADMIN, requestJson, uploadCsv } from './requests.js';
 
 export function addCharity(app, user, charity) {
   return requestJson(app, user, 'POST /charities', { charityId: charity.id });
@@ -18,4 +18,16 @@ export async function searchCharityNames(app, user, query = '') {
   const route = `GET /charities/search?${new URLSearchParams({ query })}`;
   const { items } = await requestJson(app, user, route);
   return items.map(charity => charity.name);
+}
+
+/** Uploads `lines` as one CSV file and returns the report. */
+export async function importCharities(app, lines, query = '') {
+  const url = `/admin/charities/import${query}`;
+  return (await uploadCsv(app, url, lines.join('\n'))).json();
+}
+
+/** Returns the charities that an admin finds for `query`, newest first. */
+export async function findCharities(app, query) {
+  const route = `GET /admin/charities?${new URLSearchParams({ query })}`;
+  return (await requestJson(app, ADMIN, route)).items;
 }

@@ -37,6 +37,10 @@ export function sendSettlementRequest(app, merchant) {
   return sendRequest(app, ADMIN, 'POST /admin/settlements', body);
 }
 
+export function sendSettleAllRequest(app) {
+  return sendRequest(app, ADMIN, 'POST /admin/settlements/all');
+}
+
 export function issueSettlement(app, merchant) {
   const body = { merchantId: merchant.id };
   return requestJson(app, ADMIN, 'POST /admin/settlements', body);

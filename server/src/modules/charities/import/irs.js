@@ -1,10 +1,10 @@
 import { titleCase } from 'title-case';
 
-// The IRS writes names in upper case. These words keep it: known acronyms, and the state codes
-// that are not also words or common abbreviations.
+// The IRS writes names in upper case. These words keep it: initials, known acronyms, and the
+// state codes that are not also words or common abbreviations.
 const UPPER_CASE_WORDS = new RegExp(
   `\\b(${[
-    'pta|pto|ptsa|ptso|ymca|ywca|naacp|spca|vfw|usa|llc|fbo|ii|iii|iv',
+    'a|v|pta|pto|ptsa|ptso|ymca|ywca|naacp|spca|vfw|usa|llc|fbo|ii|iii|iv',
     'ak|az|ca|ct|dc|fl|ga|ia|il|ks|ky|md|mn|nc|nd|nh|nj|nm|nv|ny|nyc|ri|sc|sd|tn|tx|ut|va|vt|wa|wi|wv|wy',
   ].join('|')})\\b`,
   'gi',
