@@ -12,6 +12,7 @@ import {
   replaceDatabaseName,
 } from '../../server/dev/databases.js';
 import { DATABASE_URL } from '../../server/dev/environment.js';
+import { startMailInbox } from '../../server/dev/mail-inbox.js';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const POLL_INTERVAL_MS = 200;
@@ -30,16 +31,22 @@ async function startApi(port, cleanups) {
     DATABASE_URL,
     `nearkind_e2e_${process.pid}`,
   );
+  const mailInbox = await startMailInbox();
+  process.env.MAIL_INBOX_URL = mailInbox.webUrl;
   const apiProcess = spawn(process.execPath, ['dev/server.js'], {
     cwd: resolveFromRoot('server'),
-    env: { ...process.env, DATABASE_URL: databaseUrl },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      SMTP_URL: mailInbox.smtpUrl,
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exitEvent = once(apiProcess, 'exit');
   cleanups.push(async () => {
     apiProcess.kill('SIGKILL');
     await exitEvent;
-    await dropDatabase(databaseUrl);
+    await Promise.all([dropDatabase(databaseUrl), mailInbox.stop()]);
   });
 
   while (!(await isHealthy(port))) {

@@ -14,6 +14,9 @@ import {
   removeCharity,
   searchCharities,
 } from '../services/charities';
+import { updateProfile } from '../services/profile';
+
+export const MAX_CHARITY_COUNT = 10;
 
 export const useCharities = ({ select } = {}) => {
   const { httpClient } = useSession();
@@ -48,7 +51,9 @@ const useCharityMutation = sendRequest => {
   const { httpClient } = useSession();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: charityId => sendRequest(httpClient, charityId),
+    // Mutations in one scope run in order, so the last choice is the one that stays.
+    scope: { id: 'charities' },
+    mutationFn: variables => sendRequest(httpClient, variables),
     onSuccess: () =>
       Promise.all([
         queryClient.invalidateQueries({
@@ -62,3 +67,18 @@ const useCharityMutation = sendRequest => {
 export const useAddCharity = () => useCharityMutation(addCharity);
 
 export const useRemoveCharity = () => useCharityMutation(removeCharity);
+
+const activateCharity = (httpClient, charityId) =>
+  updateProfile(httpClient, { activeCharityId: charityId });
+
+export const useActivateCharity = () => useCharityMutation(activateCharity);
+
+/** The choice in onboarding. A supporter who goes back and chooses again replaces `previousCharityId`. */
+export const useChooseFirstCharity = () =>
+  useCharityMutation(async (httpClient, { charityId, previousCharityId }) => {
+    await addCharity(httpClient, charityId);
+    if (previousCharityId && previousCharityId !== charityId) {
+      await activateCharity(httpClient, charityId);
+      await removeCharity(httpClient, previousCharityId);
+    }
+  });

@@ -52,6 +52,13 @@ export const OriginWebView = ({
     return false;
   };
 
+  const handleLoadStart = ({ nativeEvent }) => {
+    // iOS reports the start of a jump to a fragment, but never its end.
+    if (!nativeEvent.url.includes('#')) {
+      onLoadStart();
+    }
+  };
+
   const handleNavigation = navigation => {
     setCanGoBack(navigation.canGoBack);
     if (hasSameOrigin(navigation.url, url)) {
@@ -76,7 +83,7 @@ export const OriginWebView = ({
       onOpenWindow={({ nativeEvent }) => openExternalUrl(nativeEvent.targetUrl)}
       onNavigationStateChange={handleNavigation}
       onMessage={handleMessage}
-      onLoadStart={() => onLoadStart()}
+      onLoadStart={handleLoadStart}
       onLoad={() => onLoad()}
       onError={() => onError()}
       onHttpError={({ nativeEvent }) => onHttpError(nativeEvent.statusCode)}

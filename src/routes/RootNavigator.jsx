@@ -8,7 +8,7 @@ import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
 import { createThemedStyles, darkTheme, lightTheme, useTheme } from '../theme';
 import { linking } from './linking';
-import { SignedInNavigator } from './SignedInNavigator';
+import { SignedInNavigator, SignedOutNavigator } from './StackNavigators';
 
 const createNavigationTheme = (baseTheme, { colors }) => ({
   ...baseTheme,
@@ -39,7 +39,7 @@ export const RootNavigator = () => {
       onReady={hideSplashScreen}
     >
       <View testID="root-navigator" style={styles.root}>
-        {session && <SignedInNavigator />}
+        {session ? <SignedInNavigator /> : <SignedOutNavigator />}
       </View>
     </NavigationContainer>
   );

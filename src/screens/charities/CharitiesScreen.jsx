@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  ConfirmationSheet,
+  ErrorState,
+  Footnote,
+  IconButton,
+  ListGroup,
+  NavigationHeader,
+  Notice,
+  OfflineBanner,
+  Screen,
+  Section,
+  SkeletonList,
+} from '../../components/common';
+import { MAX_CHARITY_COUNT, useCharities } from '../../hooks/useCharities';
+import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { ActiveCharityCard } from './ActiveCharityCard';
+import {
+  RemovableCharityRow,
+  SelectableCharityRow,
+} from './SupportedCharityRow';
+import { useCharityRemoval, useCharitySelection } from './useCharityActions';
+
+const SupportedCharities = ({ charities, isEditing, guardWrite }) => {
+  const { t } = useTranslation('charities');
+  const { activeCharity, selectCharity } = useCharitySelection(charities);
+  const { requestRemoval, sheetProps } = useCharityRemoval({
+    charities,
+    activeCharity,
+  });
+  const CharityRow = isEditing ? RemovableCharityRow : SelectableCharityRow;
+  return (
+    <>
+      {activeCharity && <ActiveCharityCard charity={activeCharity} />}
+      {activeCharity?.active === false && (
+        <Notice
+          tone="danger"
+          message={t('closedMessage', { name: activeCharity.name })}
+        />
+      )}
+      <Section
+        title={t('listTitle')}
+        detail={t('charityCount', {
+          charityCount: charities.length,
+          maxCount: MAX_CHARITY_COUNT,
+        })}
+      >
+        <ListGroup>
+          {charities.map(charity => (
+            <CharityRow
+              key={charity.id}
+              charity={charity}
+              isActive={charity === activeCharity}
+              onSelect={guardWrite(() => selectCharity(charity))}
+              onRemove={guardWrite(() => requestRemoval(charity))}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+      <Footnote icon="information-outline">
+        {t(isEditing ? 'editHint' : 'selectHint')}
+      </Footnote>
+      <ConfirmationSheet {...sheetProps} />
+    </>
+  );
+};
+
+const AddCharityFooter = ({ charityCount, writeGuard, onPress }) => {
+  const { t } = useTranslation('charities');
+  const { isWriteDisabled, disabledMessage } = writeGuard;
+  const isDisabled = isWriteDisabled || charityCount >= MAX_CHARITY_COUNT;
+  return (
+    <>
+      {isDisabled && (
+        <Footnote isCentered>
+          {isWriteDisabled
+            ? disabledMessage
+            : t('limitReached', { maxCount: MAX_CHARITY_COUNT })}
+        </Footnote>
+      )}
+      <Button
+        label={t('add')}
+        icon="plus"
+        disabled={isDisabled}
+        onPress={onPress}
+      />
+    </>
+  );
+};
+
+export const CharitiesScreen = ({ navigation }) => {
+  const { t } = useTranslation('charities');
+  const [isEditing, setIsEditing] = useState(false);
+  const charitiesQuery = useCharities();
+  const { isShowingSavedData, savedAt } = useSavedData(charitiesQuery);
+  const writeGuard = useWriteGuard(charitiesQuery);
+  const pullToRefresh = usePullToRefresh(charitiesQuery);
+  const charities = charitiesQuery.data;
+
+  const editButton = (
+    <IconButton
+      icon={isEditing ? 'check' : 'pencil-outline'}
+      label={t(isEditing ? 'common:done' : 'edit')}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <NavigationHeader
+          title={t('title')}
+          trailing={charities && editButton}
+        />
+      }
+      banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
+      footer={
+        charities && (
+          <AddCharityFooter
+            charityCount={charities.length}
+            writeGuard={writeGuard}
+            onPress={() => navigation.navigate('CharitySearch')}
+          />
+        )
+      }
+      {...pullToRefresh}
+    >
+      {charitiesQuery.isPending && <SkeletonList rowCount={4} />}
+      {charitiesQuery.isLoadingError && (
+        <ErrorState title={t('loadFailed')} onRetry={charitiesQuery.refetch} />
+      )}
+      {charities && (
+        <SupportedCharities
+          charities={charities}
+          isEditing={isEditing}
+          guardWrite={writeGuard.guardWrite}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ListGroupRow,
+  SearchField,
+  SkeletonList,
+} from '../../components/common';
+import { useCharitySearch } from '../../hooks/useCharities';
+import { spacing } from '../../theme';
+
+const DEBOUNCE_MS = 250;
+const MAX_QUERY_LENGTH = 200;
+
+const SearchPlaceholder = ({ search }) => {
+  const { t } = useTranslation('charities');
+  if (search.isError) {
+    return (
+      <ErrorState title={t('search.loadFailed')} onRetry={search.refetch} />
+    );
+  }
+  if (search.isPending) {
+    return <SkeletonList rowCount={6} />;
+  }
+  return (
+    <EmptyState
+      title={t('search.emptyTitle')}
+      message={t('search.emptyMessage')}
+    />
+  );
+};
+
+/** A search field and its paged results. `renderCharity(charity)` draws one row. */
+export const CharitySearchList = ({
+  header,
+  renderCharity,
+  bottomInset = 0,
+}) => {
+  const { t } = useTranslation('charities');
+  const [searchText, setSearchText] = useState('');
+  const [query] = useDebounce(searchText.trim(), DEBOUNCE_MS);
+  const search = useCharitySearch(query);
+  const charities = search.data ?? [];
+
+  const loadNextPage = () => {
+    if (search.hasNextPage && !search.isFetching) {
+      search.fetchNextPage();
+    }
+  };
+
+  return (
+    <FlatList
+      data={charities}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: bottomInset + spacing.lg },
+      ]}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('search.placeholder')}
+            maxLength={MAX_QUERY_LENGTH}
+          />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <ListGroupRow
+          isFirst={index === 0}
+          isLast={index === charities.length - 1}
+        >
+          {renderCharity(item)}
+        </ListGroupRow>
+      )}
+      ListEmptyComponent={<SearchPlaceholder search={search} />}
+      ListFooterComponent={
+        search.hasNextPage ? (
+          <Button
+            label={t('search.showMore')}
+            variant="text"
+            isLoading={search.isFetchingNextPage}
+            onPress={loadNextPage}
+          />
+        ) : null
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={0.5}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  header: {
+    gap: spacing.xl,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
+});

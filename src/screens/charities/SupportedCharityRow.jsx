@@ -1,0 +1,131 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RectButton, Swipeable } from 'react-native-gesture-handler';
+import { CharityListItem } from '../../components/charities/CharityListItem';
+import {
+  Badge,
+  Icon,
+  IconButton,
+  RadioIndicator,
+  Text,
+} from '../../components/common';
+import { createThemedStyles, useTheme } from '../../theme';
+import { formatMoney } from '../../utils/numbers';
+
+const SupportedCharityItem = ({ charity, isActive, trailing }) => {
+  const { t } = useTranslation('charities');
+  return (
+    <CharityListItem
+      charity={charity}
+      detail={
+        charity.raisedCents > 0 &&
+        t('raised', { amount: formatMoney(charity.raisedCents) })
+      }
+      titleAccessory={
+        <>
+          {isActive && <Badge label={t('active')} tone="accent" />}
+          {!charity.active && <Badge label={t('closed')} tone="danger" />}
+        </>
+      }
+      trailing={trailing}
+    />
+  );
+};
+
+/** The row in edit mode, which removes a charity without a swipe. */
+export const RemovableCharityRow = ({ charity, isActive, onRemove }) => {
+  const { t } = useTranslation('charities');
+  return (
+    <SupportedCharityItem
+      charity={charity}
+      isActive={isActive}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('removal.label', { name: charity.name })}
+          variant="plain"
+          color={isActive ? 'outline' : 'danger'}
+          onPress={onRemove}
+        />
+      }
+    />
+  );
+};
+
+export const SelectableCharityRow = ({
+  charity,
+  isActive,
+  onSelect,
+  onRemove,
+}) => {
+  const { t } = useTranslation('charities');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const swipeableRef = useRef(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  const closeAndRemove = () => {
+    swipeableRef.current.close();
+    onRemove();
+  };
+
+  // Swipeable mounts its actions behind a closed row too, where a screen reader would reach them.
+  const renderRemoveAction = () => (
+    <View style={styles.actionArea}>
+      {isSwiped && (
+        <RectButton
+          accessible
+          role="button"
+          aria-label={t('removal.label', { name: charity.name })}
+          onPress={closeAndRemove}
+          style={styles.action}
+        >
+          <Icon name="trash-can-outline" size={22} color="onPrimary" />
+          <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.5}>
+            {t('common:remove')}
+          </Text>
+        </RectButton>
+      )}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderRemoveAction}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      childrenContainerStyle={isSwiped ? styles.swipedRow : styles.row}
+    >
+      <RectButton
+        accessible
+        role="radio"
+        aria-checked={isActive}
+        accessibilityState={{ checked: isActive }}
+        underlayColor={colors.onSurface}
+        onPress={onSelect}
+      >
+        <SupportedCharityItem
+          charity={charity}
+          isActive={isActive}
+          trailing={<RadioIndicator isChecked={isActive} />}
+        />
+      </RectButton>
+    </Swipeable>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  row: { backgroundColor: colors.surface },
+  swipedRow: { backgroundColor: colors.surfaceMuted },
+  actionArea: { width: 88 },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxxs,
+    backgroundColor: colors.danger,
+  },
+}));

@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import {
+  LogoMark,
+  WELCOME_ASPECT_RATIO,
+  WelcomeIllustration,
+} from '../../assets/illustrations';
+import {
+  Button,
+  FocusedStatusBar,
+  GradientView,
+  IconTile,
+  Notice,
+  Text,
+  useScreenInsets,
+} from '../../components/common';
+import { createThemedStyles, spacing } from '../../theme';
+import { SignInSheet } from './SignInSheet';
+
+const BENEFIT_ICONS = {
+  charity: 'heart',
+  card: 'credit-card-check',
+  shop: 'storefront',
+};
+
+const WelcomeHeader = () => {
+  const { t } = useTranslation();
+  const insets = useScreenInsets();
+  const styles = useStyles();
+  return (
+    <GradientView
+      ringsCenter={{ bottom: 150, left: '50%' }}
+      style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+    >
+      <View style={styles.brand}>
+        <LogoMark size={28} />
+        <Text variant="title" color="onGradient">
+          {t('appName')}
+        </Text>
+      </View>
+      <View style={styles.illustration}>
+        <WelcomeIllustration />
+      </View>
+    </GradientView>
+  );
+};
+
+const Benefit = ({ name, icon }) => {
+  const { t } = useTranslation('entry');
+  const styles = useStyles();
+  return (
+    <View style={styles.benefit}>
+      <IconTile icon={icon} size={48} />
+      <View style={styles.benefitText}>
+        <Text variant="bodyStrong">{t(`benefits.${name}.title`)}</Text>
+        <Text variant="caption" color="onSurfaceVariant">
+          {t(`benefits.${name}.description`)}
+        </Text>
+      </View>
+    </View>
+  );
+};
+
+export const WelcomeScreen = () => {
+  const { t } = useTranslation('entry');
+  const insets = useScreenInsets();
+  const styles = useStyles();
+  const [page, setPage] = useState('sign-in');
+  const [sheetStatus, setSheetStatus] = useState('closed');
+
+  const openPage = pageName => {
+    setPage(pageName);
+    setSheetStatus('open');
+  };
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar isOnGradient />
+      <ScrollView
+        bounces={false}
+        tabIndex={0}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <WelcomeHeader />
+        <View style={styles.introduction}>
+          <Text role="heading" variant="headline" style={styles.headline}>
+            {t('headline')}
+          </Text>
+          {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (
+            <Benefit key={name} name={name} icon={icon} />
+          ))}
+        </View>
+      </ScrollView>
+      <View
+        style={[
+          styles.actions,
+          { paddingBottom: Math.max(insets.bottom + spacing.xxs, spacing.lg) },
+        ]}
+      >
+        {sheetStatus === 'failed' && (
+          <Notice tone="danger" message={t('failed')} />
+        )}
+        <Button label={t('sign-up')} onPress={() => openPage('sign-up')} />
+        <Button
+          label={t('sign-in')}
+          variant="secondary"
+          onPress={() => openPage('sign-in')}
+        />
+      </View>
+      <SignInSheet
+        isVisible={sheetStatus === 'open'}
+        page={page}
+        onFailure={() => setSheetStatus('failed')}
+        onClose={() => setSheetStatus('closed')}
+      />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  scrollContent: { flexGrow: 1 },
+  header: { flexGrow: 1, justifyContent: 'space-between' },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+  },
+  illustration: { width: '100%', aspectRatio: WELCOME_ASPECT_RATIO },
+  introduction: {
+    gap: spacing.lg,
+    padding: spacing.xxl,
+    paddingBottom: spacing.xl,
+  },
+  headline: { marginBottom: spacing.xxs },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  benefitText: { flex: 1, gap: spacing.xxxs },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.md,
+  },
+}));
