@@ -27,6 +27,7 @@ export const useUpdateProfile = () => {
       queryClient.setQueryData(queryKeys.profile, profile);
       if ('postalCode' in changes) {
         queryClient.invalidateQueries({ queryKey: queryKeys.merchants.all });
+        queryClient.invalidateQueries({ queryKey: queryKeys.events.all });
       }
     },
   });
