@@ -1,7 +1,9 @@
+import { FakeDatePicker } from './DatePicker';
 import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeWebView } from './FakeWebView';
 import { createFakeLocation } from './location';
 import { createFakePermissions } from './permissions';
+import { createFakeShare } from './share';
 import { fakeTokenStore } from './tokenStore';
 
 /** Has the keys of src/platform/index.js, and needs neither a phone nor a browser. */
@@ -10,7 +12,9 @@ export const createFakePlatform = overrides => ({
   hideSplashScreen: () => {},
   location: createFakeLocation(),
   permissions: createFakePermissions(),
+  share: createFakeShare(),
   tokenStore: fakeTokenStore,
+  DatePicker: FakeDatePicker,
   SafeAreaProvider: FakeSafeAreaProvider,
   WebView: FakeWebView,
   ...overrides,

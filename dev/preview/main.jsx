@@ -3,11 +3,13 @@ import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { getUrlPath } from '../../src/utils/urls';
 import { createFakePlatform } from '../fakes';
+import { createFakeShare, downloadSharedItem } from '../fakes/share';
 import { IframeWebView } from './IframeWebView';
 import './preview.css';
 
 const platform = createFakePlatform({
   apiUrl: window.location.origin,
+  share: createFakeShare({ onShare: downloadSharedItem }),
   WebView: IframeWebView,
 });
 

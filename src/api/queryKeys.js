@@ -5,6 +5,7 @@
 export const queryKeys = {
   profile: ['profile'],
   cards: ['cards'],
+  cardHistory: ['cards', 'history'],
   preferences: ['preferences'],
   postal: code => ['postal', code],
   deviceLocation: ['deviceLocation'],
@@ -18,6 +19,7 @@ export const queryKeys = {
   merchants: {
     all: ['merchants'],
     list: filters => ['merchants', 'list', filters],
+    search: query => ['merchants', 'search', { query }],
     map: filters => ['merchants', 'map', filters],
     detail: merchantId => ['merchants', 'detail', merchantId],
   },

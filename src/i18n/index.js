@@ -4,6 +4,7 @@ import account from './en/account.json';
 import app from './en/app.json';
 import cards from './en/cards.json';
 import charities from './en/charities.json';
+import claims from './en/claims.json';
 import common from './en/common.json';
 import donations from './en/donations.json';
 import entry from './en/entry.json';
@@ -23,6 +24,7 @@ i18n.use(initReactI18next).init({
       app,
       cards,
       charities,
+      claims,
       common,
       donations,
       entry,

@@ -1,8 +1,10 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { getApiUrl } from './apiUrl';
+import { DatePicker } from './DatePicker';
 import { location } from './location';
 import { OriginWebView } from './OriginWebView';
 import { permissions } from './permissions';
+import { share } from './share';
 import { hideSplashScreen } from './splashScreen';
 import { tokenStore } from './tokenStore';
 
@@ -11,7 +13,9 @@ export const platform = {
   hideSplashScreen,
   location,
   permissions,
+  share,
   tokenStore,
+  DatePicker,
   SafeAreaProvider,
   WebView: OriginWebView,
 };
