@@ -48,12 +48,12 @@ export async function composeEventEmail(db, params) {
     tables: [
       {
         rows: [
-          { label: 'When', value: `${day}, all day` },
+          { label: 'When', value: day },
           { label: 'Where', value: event.address },
         ],
       },
     ],
-    note: 'Pay with your linked card. There is nothing to show or activate.',
+    note: 'Pay with your linked card at any time that day. There is nothing to show or activate.',
   };
 }
 
