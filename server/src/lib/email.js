@@ -40,7 +40,7 @@ export function sendEmail({ mailer, config }, email) {
     ...email,
     operator: config.operator,
   });
-  return mailer.sendMail({
+  const message = {
     to: email.to,
     subject: email.subject.replace(/\s+/g, ' ').trim(),
     html,
@@ -54,5 +54,9 @@ export function sendEmail({ mailer, config }, email) {
       },
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     },
+  };
+  return mailer.sendMail(message).catch(error => {
+    // An SMTP refusal quotes the recipient, and a job's error is logged and stored.
+    throw new Error(error.message.replace(/\S+@\S+/g, '[address]'));
   });
 }

@@ -59,6 +59,22 @@ test('writes each table row on one line of the text part', async () => {
   assert.match(message.text, /^Food Bank +\$1\.20$/m);
 });
 
+test("omits the recipient's address from a delivery error", async () => {
+  const mailer = {
+    sendMail: () =>
+      Promise.reject(new Error('450 <maya@example.com>: mailbox unavailable')),
+  };
+  const email = {
+    to: 'maya@example.com',
+    subject: 'Subject',
+    heading: 'Heading',
+  };
+
+  await assert.rejects(sendEmail({ mailer, config }, email), {
+    message: '450 [address] mailbox unavailable',
+  });
+});
+
 test('references no remote resource', async () => {
   const message = await deliverEmail();
 

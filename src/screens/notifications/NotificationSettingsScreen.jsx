@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ErrorState,
+  Footnote,
+  IconTile,
+  ListGroup,
+  ListItem,
+  NavigationHeader,
+  OfflineBanner,
+  Screen,
+  Section,
+  SkeletonList,
+  SwitchIndicator,
+} from '../../components/common';
+import { PushPermissionCard } from '../../components/notifications/PushPermissionCard';
+import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
+import { usePrefs, useSetPreference } from '../../hooks/usePrefs';
+import { useProfile } from '../../hooks/useProfile';
+import { usePushPermission } from '../../hooks/usePushPermission';
+
+const PreferenceSwitch = ({ name, icon, prefsQuery, disabled = false }) => {
+  const { t } = useTranslation('notifications');
+  const { mutate: setPreference } = useSetPreference();
+  const { guardWrite } = useWriteGuard(prefsQuery);
+  const isChecked = prefsQuery.data[name] && !disabled;
+  return (
+    <ListItem
+      role="switch"
+      aria-checked={isChecked}
+      disabled={disabled}
+      onPress={guardWrite(() => setPreference({ name, isEnabled: !isChecked }))}
+      leading={<IconTile icon={icon} tone={disabled ? 'neutral' : 'accent'} />}
+      title={t(`settings.${name}.title`)}
+      titleColor={disabled ? 'onSurfaceVariant' : undefined}
+      subtitle={t(`settings.${name}.subtitle`)}
+      trailing={<SwitchIndicator isChecked={isChecked} disabled={disabled} />}
+    />
+  );
+};
+
+const PreferenceSections = ({ prefsQuery }) => {
+  const { t } = useTranslation('notifications');
+  const { data: profile } = useProfile();
+  const { status = 'granted', enablePush } = usePushPermission();
+  const pushProps = { prefsQuery, disabled: status === 'denied' };
+
+  return (
+    <>
+      {status !== 'granted' && (
+        <PushPermissionCard status={status} onPress={enablePush} />
+      )}
+      <Section title={t('settings.push')}>
+        <ListGroup>
+          <PreferenceSwitch
+            name="pushDonation"
+            icon="hand-heart"
+            {...pushProps}
+          />
+          <PreferenceSwitch
+            name="pushDoubleDay"
+            icon="calendar-heart"
+            {...pushProps}
+          />
+        </ListGroup>
+      </Section>
+      <Section title={t('settings.email')}>
+        <ListGroup>
+          <PreferenceSwitch
+            name="emailOffers"
+            icon="tag"
+            prefsQuery={prefsQuery}
+          />
+          <PreferenceSwitch
+            name="emailSummary"
+            icon="chart-box"
+            prefsQuery={prefsQuery}
+          />
+        </ListGroup>
+      </Section>
+      {profile && (
+        <Footnote icon="email-outline">
+          {t('settings.emailAddress', { email: profile.email })}
+        </Footnote>
+      )}
+    </>
+  );
+};
+
+export const NotificationSettingsScreen = () => {
+  const { t } = useTranslation('notifications');
+  const prefsQuery = usePrefs();
+  const { isShowingSavedData, savedAt } = useSavedData(prefsQuery);
+
+  return (
+    <Screen
+      header={<NavigationHeader title={t('settings.title')} />}
+      banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
+    >
+      {prefsQuery.isPending && <SkeletonList rowCount={4} />}
+      {prefsQuery.isLoadingError && (
+        <ErrorState
+          title={t('settings.errorTitle')}
+          onRetry={() => prefsQuery.refetch()}
+          isRetrying={prefsQuery.isFetching}
+        />
+      )}
+      {prefsQuery.data && <PreferenceSections prefsQuery={prefsQuery} />}
+    </Screen>
+  );
+};
