@@ -1,0 +1,57 @@
+import { MIN_TILE_ZOOM } from './mapStyle';
+
+export const MIN_ZOOM = MIN_TILE_ZOOM;
+export const MAX_ZOOM = 16;
+
+/** The base map has too little detail to orient by beyond this zoom. */
+const MAX_OVERVIEW_ZOOM = 13;
+/** The width of the world at zoom 0, in points. */
+const WORLD_SIZE = 512;
+/** Room on each side for half of the widest marker. */
+const EDGE_PADDING = 52;
+const KM_PER_LATITUDE_DEGREE = 111.2;
+
+const getRange = values => {
+  const min = values.reduce((left, right) => Math.min(left, right));
+  const max = values.reduce((left, right) => Math.max(left, right));
+  return { middle: (min + max) / 2, span: max - min };
+};
+
+const getZoomForSpan = (spanDegrees, length) => {
+  const availableLength = Math.max(length - 2 * EDGE_PADDING, EDGE_PADDING);
+  return Math.log2((availableLength * 360) / (spanDegrees * WORLD_SIZE));
+};
+
+/** Returns the closest camera that shows every `{ lat, lng }` of `points` in a map of `size`. */
+export const fitCamera = (points, size, maxZoom = MAX_ZOOM) => {
+  const latitudes = getRange(points.map(point => point.lat));
+  const longitudes = getRange(points.map(point => point.lng));
+  const mercatorScale = 1 / Math.cos((latitudes.middle * Math.PI) / 180);
+  const zoom = Math.min(
+    getZoomForSpan(longitudes.span, size.width),
+    getZoomForSpan(latitudes.span * mercatorScale, size.height),
+    maxZoom,
+  );
+  return {
+    center: [longitudes.middle, latitudes.middle],
+    zoom: Math.max(zoom, MIN_ZOOM),
+  };
+};
+
+const getRadiusCorners = ({ lat, lng }, radiusKm) => {
+  const latOffset = radiusKm / KM_PER_LATITUDE_DEGREE;
+  const lngOffset = latOffset / Math.cos((lat * Math.PI) / 180);
+  return [
+    { lat: lat - latOffset, lng: lng - lngOffset },
+    { lat: lat + latOffset, lng: lng + lngOffset },
+  ];
+};
+
+/** Frames `merchants` and `origin`, or the search radius when there is no merchant. */
+export const getOverviewCamera = ({ merchants, origin, radiusKm, size }) => {
+  const points =
+    merchants.length > 0
+      ? [...merchants, origin].filter(Boolean)
+      : getRadiusCorners(origin, radiusKm);
+  return fitCamera(points, size, MAX_OVERVIEW_ZOOM);
+};
