@@ -29,9 +29,16 @@ export const findCachedMerchant = (queryClient, merchantId) =>
 
 /** Every other merchant keeps its identity, so only one list row renders again. */
 export const updateCachedMerchant = (queryClient, merchantId, fields) => {
-  queryClient.setQueriesData(MERCHANT_QUERIES, data =>
-    mapMerchants(data, merchant =>
-      merchant.id === merchantId ? { ...merchant, ...fields } : merchant,
-    ),
-  );
+  const updateMerchant = merchant =>
+    merchant.id === merchantId ? { ...merchant, ...fields } : merchant;
+  for (const { queryKey, state } of queryClient
+    .getQueryCache()
+    .findAll(MERCHANT_QUERIES)) {
+    // updatedAt is kept, because "Showing saved data" reports the age of the response.
+    queryClient.setQueryData(
+      queryKey,
+      mapMerchants(state.data, updateMerchant),
+      { updatedAt: state.dataUpdatedAt },
+    );
+  }
 };

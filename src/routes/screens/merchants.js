@@ -1,3 +1,6 @@
+import { EventsScreen } from '../../screens/events/EventsScreen';
+import { MerchantDetailScreen } from '../../screens/merchant-detail/MerchantDetailScreen';
+
 export const merchantScreens = [
   {
     name: 'Merchants',
@@ -5,4 +8,10 @@ export const merchantScreens = [
     path: 'merchants',
     tabIcon: 'storefront',
   },
+  {
+    name: 'MerchantDetail',
+    component: MerchantDetailScreen,
+    path: 'merchants/:merchantId',
+  },
+  { name: 'Events', component: EventsScreen, path: 'events' },
 ];

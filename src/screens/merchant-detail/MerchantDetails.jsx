@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Footnote,
+  GradientScreen,
+  Notice,
+  OfflineBanner,
+  PromptCard,
+  SkeletonList,
+  TextLink,
+} from '../../components/common';
+import { useActiveCharity } from '../../hooks/useCharities';
+import { useFollow } from '../../hooks/useFollow';
+import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { spacing } from '../../theme';
+import { ContributionSection } from './ContributionSection';
+import { EventsSection } from './EventsSection';
+import { MerchantHeader } from './MerchantHeader';
+import { OffersSection } from './OffersSection';
+import { RateCard } from './RateCard';
+
+const DetailSections = ({ detailQuery }) => {
+  const { t } = useTranslation('merchants');
+  if (detailQuery.isLoadingError) {
+    return (
+      <Notice
+        tone="danger"
+        message={t('detail.sectionsFailed')}
+        action={{
+          label: t('common:tryAgain'),
+          onPress: () => detailQuery.refetch(),
+        }}
+      />
+    );
+  }
+  if (!detailQuery.data) {
+    return <SkeletonList rowCount={3} />;
+  }
+
+  const { contribution, events, offers, status, timeZone } = detailQuery.data;
+  const isActive = status === 'active';
+  return (
+    <>
+      {(isActive || contribution.lastPurchaseDate) && (
+        <ContributionSection contribution={contribution} timeZone={timeZone} />
+      )}
+      {isActive && <EventsSection events={events} timeZone={timeZone} />}
+      {offers.length > 0 && <OffersSection offers={offers} />}
+    </>
+  );
+};
+
+export const MerchantDetails = ({ merchant, detailQuery }) => {
+  const { t } = useTranslation('merchants');
+  const charityName = useActiveCharity().data?.name;
+  const { isFollowed, toggleFollow } = useFollow(merchant);
+  const { isShowingSavedData, savedAt } = useSavedData(detailQuery);
+  const { isWriteDisabled, disabledMessage } = useWriteGuard(detailQuery);
+
+  return (
+    <GradientScreen
+      header={
+        <MerchantHeader
+          merchant={merchant}
+          isFollowed={isFollowed}
+          isFollowDisabled={isWriteDisabled}
+          onToggleFollow={toggleFollow}
+        />
+      }
+      banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
+      {...usePullToRefresh(detailQuery)}
+    >
+      {merchant.status === 'paused' ? (
+        <PromptCard
+          icon="pause"
+          tone="neutral"
+          title={t('detail.pausedTitle')}
+          message={t('detail.pausedMessage')}
+        />
+      ) : (
+        <RateCard merchant={merchant} charityName={charityName} />
+      )}
+      {isWriteDisabled && (
+        <Notice
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={disabledMessage}
+        />
+      )}
+      <DetailSections detailQuery={detailQuery} />
+      <View style={styles.followNote}>
+        <Footnote icon="email-outline" style={styles.footnote}>
+          {t(isFollowed ? 'detail.followingNote' : 'detail.followNote')}
+        </Footnote>
+        {isFollowed && (
+          <TextLink
+            label={t('detail.unfollow')}
+            disabled={isWriteDisabled}
+            onPress={toggleFollow}
+          />
+        )}
+      </View>
+    </GradientScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  followNote: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
+  footnote: { flex: 1 },
+});
