@@ -13,6 +13,7 @@ import {
 import { ScrollArea } from '../../components/merchants/ScrollArea';
 import { useEvents } from '../../hooks/useEvents';
 import { useSavedData } from '../../hooks/useOffline';
+import { spacing } from '../../theme';
 import { EventList } from './EventList';
 
 const EventsPlaceholder = ({
