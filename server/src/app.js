@@ -8,6 +8,7 @@ import { handleError, handleUnknownRoute } from './plugins/error-handler.js';
 import { registerHostedPages } from './plugins/hosted-pages.js';
 import { registerMonitoring } from './plugins/monitoring.js';
 import { registerOpenApi } from './plugins/openapi.js';
+import { closeConnectionsOnShutdown } from './plugins/shutdown.js';
 import { registerValidation } from './plugins/validation.js';
 
 /**
@@ -38,6 +39,7 @@ export async function buildApp({
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   app.removeContentTypeParser('text/plain');
+  closeConnectionsOnShutdown(app);
   registerMonitoring(app);
   await registerValidation(app);
   await registerHostedPages(app);

@@ -41,7 +41,12 @@ function buildRow(cells, rowNumber, header) {
   }
   const values = {};
   for (const [field, index] of header.columnIndexes) {
-    values[field] = cells[index]?.trim() || undefined;
+    const value = cells[index]?.trim() || undefined;
+    if (value?.includes('\0')) {
+      const message = `${field} must not contain a NUL character`;
+      return { rowNumber, error: { field, message } };
+    }
+    values[field] = value;
   }
   return { rowNumber, values };
 }

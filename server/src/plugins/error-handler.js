@@ -3,7 +3,7 @@ import { ApiError, InvalidRequestError } from '../lib/errors.js';
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 const DATA_EXCEPTION_CODE = /^22[0-9A-Z]{3}$/;
 const CONNECTION_ERROR_CODE =
-  /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)$/;
 // pg raises these without a code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
@@ -56,7 +56,9 @@ function convertToApiError(error, request) {
   if (DATA_EXCEPTION_CODE.test(error.code)) {
     return new InvalidRequestError(`A value is not valid: ${error.message}`);
   }
+  // PostgreSQL reports FATAL when it refuses or ends a connection.
   if (
+    error.severity === 'FATAL' ||
     CONNECTION_ERROR_CODE.test(error.code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message)
   ) {
