@@ -23,6 +23,7 @@ export {
   LargeTitleHeader,
   NavigationHeader,
 } from './NavigationHeader';
+export { NextPageFooter } from './NextPageFooter';
 export { Footnote, Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PickerChip, PickerField } from './Picker';
@@ -30,6 +31,7 @@ export { ProgressBar } from './ProgressBar';
 export { PromptCard } from './PromptCard';
 export { RadioIndicator } from './RadioIndicator';
 export { FocusedStatusBar, Screen, useScreenInsets } from './Screen';
+export { ScrollArea } from './ScrollArea';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton, SkeletonBlock, SkeletonList } from './Skeleton';
