@@ -1,3 +1,5 @@
+import { HomeScreen } from '../../screens/home/HomeScreen';
+
 export const homeScreens = [
-  { name: 'Home', component: () => null, path: '', tabIcon: 'home-variant' },
+  { name: 'Home', component: HomeScreen, path: '', tabIcon: 'home-variant' },
 ];

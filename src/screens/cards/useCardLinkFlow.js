@@ -6,6 +6,7 @@ import {
   useLinkCard,
   useRemoveCard,
 } from '../../hooks/useCards';
+import { usePushPrompt } from '../../hooks/usePushPrompt';
 import { showSuccessToast } from '../../utils/toast';
 
 /** The payment method is still attached after these errors; a refusal detaches it. */
@@ -19,6 +20,7 @@ export const useCardLinkFlow = ({ replacedCardId, onLinked }) => {
   const setupMutation = useCreateCardSetup();
   const linkMutation = useLinkCard();
   const removeMutation = useRemoveCard();
+  const offerPushPrompt = usePushPrompt();
   const [step, setStep] = useState({ name: 'consent' });
   const replacedCard = cards?.find(
     card => card.id === replacedCardId && card.status === 'expired',
@@ -37,6 +39,7 @@ export const useCardLinkFlow = ({ replacedCardId, onLinked }) => {
 
   const finishFlow = card => {
     onLinked(card);
+    offerPushPrompt();
   };
 
   const handleLinkSuccess = card => {
