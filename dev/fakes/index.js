@@ -3,6 +3,7 @@ import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeWebView } from './FakeWebView';
 import { createFakeLocation } from './location';
 import { createFakePermissions } from './permissions';
+import { createFakePushService } from './push';
 import { createFakeShare } from './share';
 import { fakeTokenStore } from './tokenStore';
 
@@ -12,6 +13,7 @@ export const createFakePlatform = overrides => ({
   hideSplashScreen: () => {},
   location: createFakeLocation(),
   permissions: createFakePermissions(),
+  push: createFakePushService(),
   share: createFakeShare(),
   tokenStore: fakeTokenStore,
   DatePicker: FakeDatePicker,

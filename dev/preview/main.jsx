@@ -3,12 +3,15 @@ import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { getUrlPath } from '../../src/utils/urls';
 import { createFakePlatform } from '../fakes';
+import { createPreviewPushService } from '../fakes/push';
 import { createFakeShare, downloadSharedItem } from '../fakes/share';
 import { IframeWebView } from './IframeWebView';
 import './preview.css';
 
+const apiUrl = window.location.origin;
 const platform = createFakePlatform({
-  apiUrl: window.location.origin,
+  apiUrl,
+  push: createPreviewPushService({ apiUrl }),
   share: createFakeShare({ onShare: downloadSharedItem }),
   WebView: IframeWebView,
 });

@@ -1,63 +1,38 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import getPort from 'get-port';
 import { build, preview } from 'vite';
 import {
+  createDatabaseIfMissing,
   dropDatabase,
   replaceDatabaseName,
 } from '../../server/dev/databases.js';
 import { DATABASE_URL } from '../../server/dev/environment.js';
 import { startMailInbox } from '../../server/dev/mail-inbox.js';
+import { startApiProcess } from './api-process.mjs';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
-const POLL_INTERVAL_MS = 200;
 
 const resolveFromRoot = path =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-const isHealthy = port =>
-  fetch(`http://${LOOPBACK_ADDRESS}:${port}/health`).then(
-    response => response.ok,
-    () => false,
-  );
-
-async function startApi(port, cleanups) {
+async function startApi(cleanups) {
   const databaseUrl = replaceDatabaseName(
     DATABASE_URL,
     `nearkind_e2e_${process.pid}`,
   );
-  const mailInbox = await startMailInbox();
-  process.env.MAIL_INBOX_URL = mailInbox.webUrl;
-  const apiProcess = spawn(process.execPath, ['dev/server.js'], {
-    cwd: resolveFromRoot('server'),
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      SMTP_URL: mailInbox.smtpUrl,
-    },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-  const exitEvent = once(apiProcess, 'exit');
-  cleanups.push(async () => {
-    apiProcess.kill('SIGKILL');
-    await exitEvent;
-    await Promise.all([dropDatabase(databaseUrl), mailInbox.stop()]);
-  });
+  process.env.E2E_DATABASE_URL = databaseUrl;
+  await createDatabaseIfMissing(databaseUrl);
+  cleanups.push(() => dropDatabase(databaseUrl));
 
-  while (!(await isHealthy(port))) {
-    const exitStatus = apiProcess.exitCode ?? apiProcess.signalCode;
-    if (exitStatus !== null) {
-      throw new Error(
-        `The API exited with status ${exitStatus} during start-up`,
-      );
-    }
-    await delay(POLL_INTERVAL_MS);
-  }
+  const mailInbox = await startMailInbox();
+  process.env.SMTP_URL = mailInbox.smtpUrl;
+  process.env.MAIL_INBOX_URL = mailInbox.webUrl;
+  cleanups.push(mailInbox.stop);
+
+  cleanups.push(await startApiProcess({ port: process.env.PORT, databaseUrl }));
 }
 
 async function startPreview(cleanups) {
@@ -86,9 +61,13 @@ export default async function startServers() {
   process.env.PREVIEW_URL = `http://${LOOPBACK_ADDRESS}:${process.env.PREVIEW_PORT}`;
 
   const cleanups = [];
-  const stopServers = () => Promise.all(cleanups.map(cleanUp => cleanUp()));
+  const stopServers = async () => {
+    for (const cleanUp of cleanups.toReversed()) {
+      await cleanUp();
+    }
+  };
   const results = await Promise.allSettled([
-    startApi(process.env.PORT, cleanups),
+    startApi(cleanups),
     startPreview(cleanups),
   ]);
   const failure = results.find(result => result.status === 'rejected');

@@ -35,6 +35,8 @@ export const queryKeys = {
     summary: filters => ['donations', 'summary', filters],
     detail: donationId => ['donations', 'detail', donationId],
   },
+  pushRegistration: ['pushRegistration'],
+  reminders: ['reminders'],
   claims: ['claims'],
   notifications: {
     all: ['notifications'],

@@ -14,7 +14,7 @@ import { showInfoToast } from '../utils/toast';
  * the next supporter's session.
  */
 export const createSession = ({ platform, credentials, onSignOut }) => {
-  const { apiUrl, tokenStore } = platform;
+  const { apiUrl, push, tokenStore } = platform;
   const { token, userId } = credentials;
   const abortController = new AbortController();
   const { signal } = abortController;
@@ -27,7 +27,7 @@ export const createSession = ({ platform, credentials, onSignOut }) => {
     onSignOut();
     // The steps are independent: offline, revocation fails and the device is still cleared.
     await Promise.allSettled([
-      tokenStore.clearCredentials(),
+      tokenStore.clearCredentials().finally(push.clear),
       clearPersistedCache(),
       revokeSession(createHttpClient({ apiUrl, token })),
     ]);

@@ -4,15 +4,19 @@ import { DatePicker } from './DatePicker';
 import { location } from './location';
 import { OriginWebView } from './OriginWebView';
 import { permissions } from './permissions';
+import { createPushService } from './push';
 import { share } from './share';
 import { hideSplashScreen } from './splashScreen';
 import { tokenStore } from './tokenStore';
 
+const apiUrl = getApiUrl();
+
 export const platform = {
-  apiUrl: getApiUrl(),
+  apiUrl,
   hideSplashScreen,
   location,
   permissions,
+  push: createPushService({ apiUrl, tokenStore }),
   share,
   tokenStore,
   DatePicker,

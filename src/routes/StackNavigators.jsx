@@ -1,7 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
+import { useOnboarding } from '../hooks/useOnboarding';
 import { WelcomeScreen } from '../screens/entry/WelcomeScreen';
 import { LegalPageScreen } from '../screens/legal/LegalPageScreen';
+import { CardStepScreen } from '../screens/onboarding/CardStepScreen';
+import { CharityStepScreen } from '../screens/onboarding/CharityStepScreen';
+import { LocationStepScreen } from '../screens/onboarding/LocationStepScreen';
+import { PushBridge } from './PushBridge';
 import { stackScreens } from './screens';
 import { TabNavigator } from './TabNavigator';
 
@@ -14,23 +19,44 @@ export const SignedOutNavigator = () => (
   </Stack.Navigator>
 );
 
+const renderOnboardingScreens = finishOnboarding => (
+  <>
+    <Stack.Screen name="OnboardingCharity" component={CharityStepScreen} />
+    <Stack.Screen name="OnboardingCard" component={CardStepScreen} />
+    <Stack.Screen name="OnboardingLocation">
+      {() => <LocationStepScreen onFinish={finishOnboarding} />}
+    </Stack.Screen>
+  </>
+);
+
+const renderMainScreens = () => (
+  <>
+    <Stack.Screen name="Tabs" component={TabNavigator} />
+    {stackScreens.map(({ name, component, options }) => (
+      <Stack.Screen
+        key={name}
+        name={name}
+        component={component}
+        options={options}
+      />
+    ))}
+  </>
+);
+
 export const SignedInNavigator = () => {
+  const { isOnboarding, finishOnboarding } = useOnboarding();
   // Waiting for the persisted cache lets the first frame show saved data.
   if (useIsRestoring()) {
     return null;
   }
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      {stackScreens.map(({ name, component, options }) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={options}
-        />
-      ))}
-      <Stack.Screen name="LegalPage" component={LegalPageScreen} />
-    </Stack.Navigator>
+    <PushBridge>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {isOnboarding
+          ? renderOnboardingScreens(finishOnboarding)
+          : renderMainScreens()}
+        <Stack.Screen name="LegalPage" component={LegalPageScreen} />
+      </Stack.Navigator>
+    </PushBridge>
   );
 };

@@ -14,7 +14,9 @@ export const linking = {
     initialRouteName: 'Tabs',
     screens: {
       Welcome: 'welcome',
-      Onboarding: 'onboarding',
+      OnboardingCharity: 'onboarding/charity',
+      OnboardingCard: 'onboarding/card',
+      OnboardingLocation: 'onboarding/location',
       Tabs: { screens: getPathsByName(tabScreens) },
       ...getPathsByName(stackScreens),
     },

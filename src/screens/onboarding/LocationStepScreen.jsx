@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Divider, Notice, Screen, Text } from '../../components/common';
+import { PostalCodeField } from '../../components/postal/PostalCodeField';
+import { useLocationPermission } from '../../hooks/useOrigin';
+import { usePostalLookup } from '../../hooks/usePostalLookup';
+import { useUpdateProfile } from '../../hooks/useProfile';
+import { spacing } from '../../theme';
+import { NeighborhoodIllustration } from './NeighborhoodIllustration';
+import { OnboardingProgress, OnboardingTitle } from './OnboardingHeader';
+
+const LocationPermission = () => {
+  const { t } = useTranslation('entry', { keyPrefix: 'onboarding.location' });
+  const { status, isBlocked, requestPermission } = useLocationPermission();
+  const [hasAsked, setHasAsked] = useState(false);
+  const isGranted = status === 'granted';
+  const isRefused = !isGranted && (hasAsked || isBlocked);
+
+  const askForPermission = async () => {
+    await requestPermission();
+    setHasAsked(true);
+  };
+
+  return (
+    <>
+      {isGranted ? (
+        <Notice tone="success" icon="check-circle" message={t('granted')} />
+      ) : (
+        <Button
+          label={t(isBlocked ? 'openSettings' : 'allow')}
+          icon="crosshairs-gps"
+          variant="outline"
+          onPress={askForPermission}
+        />
+      )}
+      <View style={styles.separator}>
+        <Divider style={styles.separatorLine} />
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          align="center"
+          aria-live="polite"
+          style={styles.separatorText}
+        >
+          {t(isRefused ? 'refused' : 'postalCodeAlternative')}
+        </Text>
+        <Divider style={styles.separatorLine} />
+      </View>
+    </>
+  );
+};
+
+/** Both inputs are optional: Merchants asks again when it has neither. */
+export const LocationStepScreen = ({ onFinish }) => {
+  const { t } = useTranslation('entry');
+  const profileUpdate = useUpdateProfile();
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { postalCode: '' },
+  });
+  const { field, fieldState } = useController({ control, name: 'postalCode' });
+  const lookup = usePostalLookup(field.value);
+
+  const submitStep = handleSubmit(fields => {
+    const postalCode = fields.postalCode.trim();
+    if (postalCode === '') {
+      onFinish();
+      return;
+    }
+    profileUpdate.mutate(
+      { postalCode },
+      {
+        onSuccess: onFinish,
+        onError: ({ message }) =>
+          setError('postalCode', { message }, { shouldFocus: true }),
+      },
+    );
+  });
+
+  return (
+    <Screen
+      header={<OnboardingProgress stepName="location" />}
+      footer={
+        <Button
+          label={t('onboarding.location.finish')}
+          isLoading={profileUpdate.isPending}
+          onPress={submitStep}
+        />
+      }
+    >
+      <OnboardingTitle stepName="location" />
+      <NeighborhoodIllustration />
+      <LocationPermission />
+      <PostalCodeField
+        ref={field.ref}
+        value={field.value}
+        lookup={lookup}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={submitStep}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  separator: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  separatorLine: { flex: 1 },
+  separatorText: { flexShrink: 1 },
+});
