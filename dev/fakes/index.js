@@ -1,4 +1,5 @@
 import { FakeDatePicker } from './DatePicker';
+import { FakeMapView } from './FakeMapView';
 import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeWebView } from './FakeWebView';
 import { createFakeLocation } from './location';
@@ -17,6 +18,7 @@ export const createFakePlatform = overrides => ({
   share: createFakeShare(),
   tokenStore: fakeTokenStore,
   DatePicker: FakeDatePicker,
+  MapView: FakeMapView,
   SafeAreaProvider: FakeSafeAreaProvider,
   WebView: FakeWebView,
   ...overrides,

@@ -5,6 +5,7 @@ import { getUrlPath } from '../../src/utils/urls';
 import { createFakePlatform } from '../fakes';
 import { createPreviewPushService } from '../fakes/push';
 import { createFakeShare, downloadSharedItem } from '../fakes/share';
+import { PreviewMapView } from '../map/PreviewMapView';
 import { IframeWebView } from './IframeWebView';
 import './preview.css';
 
@@ -13,6 +14,7 @@ const platform = createFakePlatform({
   apiUrl,
   push: createPreviewPushService({ apiUrl }),
   share: createFakeShare({ onShare: downloadSharedItem }),
+  MapView: PreviewMapView,
   WebView: IframeWebView,
 });
 

@@ -2,6 +2,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { getApiUrl } from './apiUrl';
 import { DatePicker } from './DatePicker';
 import { location } from './location';
+import { MapView } from './MapView';
 import { OriginWebView } from './OriginWebView';
 import { permissions } from './permissions';
 import { createPushService } from './push';
@@ -20,6 +21,7 @@ export const platform = {
   share,
   tokenStore,
   DatePicker,
+  MapView,
   SafeAreaProvider,
   WebView: OriginWebView,
 };
