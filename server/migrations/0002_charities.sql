@@ -32,7 +32,8 @@ CREATE TABLE charities (
   created_at timestamptz NOT NULL DEFAULT now(),
   search_name text COLLATE "C" GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   search_city text COLLATE "C" GENERATED ALWAYS AS (normalize_search_text(city)) STORED,
-  search_text text GENERATED ALWAYS AS (normalize_search_text(
+  -- A space precedes every word.
+  search_text text GENERATED ALWAYS AS (' ' || normalize_search_text(
     name || ' ' || coalesce(alternate_name, '') || ' ' || city || ' ' || coalesce(state, '')
   )) STORED
 );
@@ -70,18 +71,87 @@ CREATE TRIGGER reject_successor_cycle AFTER INSERT OR UPDATE OF successor_charit
   FOR EACH ROW WHEN (NEW.successor_charity_id IS NOT NULL)
   EXECUTE FUNCTION reject_successor_cycle();
 
+-- The words of search_text, for correcting a misspelled query. It grows far slower than
+-- charities. A stale or repeated word is harmless, so no unique index makes writers wait.
+CREATE TABLE charity_words (word text NOT NULL);
+
+CREATE INDEX charity_words_word ON charity_words (word);
+CREATE INDEX charity_words_trigrams ON charity_words USING gin (word gin_trgm_ops)
+  WITH (fastupdate = off);
+
+CREATE FUNCTION collect_charity_words() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO charity_words
+  SELECT word FROM (
+    SELECT DISTINCT string_to_table(search_text, ' ') AS word FROM changed_rows
+  ) AS new_words
+  WHERE word ~ '^\D{3,}$' AND NOT EXISTS (SELECT FROM charity_words WHERE word = new_words.word);
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER collect_inserted_words AFTER INSERT ON charities
+  REFERENCING NEW TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION collect_charity_words();
+CREATE TRIGGER collect_updated_words AFTER UPDATE ON charities
+  REFERENCING NEW TABLE AS changed_rows
+  FOR EACH STATEMENT EXECUTE FUNCTION collect_charity_words();
+
+-- Returns the known word nearest to query_word, or query_word when it is known or none is near.
+CREATE FUNCTION correct_charity_word(query_word text) RETURNS text LANGUAGE plpgsql AS $$
+BEGIN
+  IF query_word !~ '^[[:alpha:]]{4,}$'
+    OR EXISTS (SELECT FROM charity_words WHERE word = query_word) THEN
+    RETURN query_word;
+  END IF;
+  PERFORM set_config('pg_trgm.word_similarity_threshold', '0.45', true);
+  RETURN coalesce(
+    (SELECT word FROM charity_words WHERE query_word <% word
+     ORDER BY word <-> query_word, word LIMIT 1),
+    query_word
+  );
+END
+$$;
+
+-- Returns up to 200 active charities that contain every one of words, except those whose name
+-- starts with phrase. A word too short for a trigram matches only the start of a word.
+CREATE FUNCTION find_charities_containing(words text[], phrase text) RETURNS bigint[]
+LANGUAGE plpgsql STABLE SET synchronize_seqscans = off AS $$
+DECLARE
+  patterns text[];
+  conditions text;
+  ids bigint[];
+BEGIN
+  -- The index cannot serve LIKE ALL, so each pattern gets a condition of its own.
+  SELECT string_agg(format('search_text LIKE $1[%s]', index), ' AND '), array_agg(
+    CASE WHEN word ~ '^[a-z0-9]{1,2}$' THEN '% ' ELSE '%' END
+      || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
+  )
+  INTO conditions, patterns FROM unnest(words) WITH ORDINALITY AS input (word, index);
+
+  EXECUTE format(
+    'SELECT array_agg(id ORDER BY strpos(search_text, $3) = 0, search_name, id) FROM (
+       SELECT id, search_name, search_text FROM charities
+       WHERE active AND %s AND NOT starts_with(search_name, $2) LIMIT 200
+     ) AS candidates',
+    conditions
+  ) INTO ids USING patterns, phrase, ' ' || array_to_string(words, ' ');
+  RETURN ids;
+END
+$$;
+
 -- Returns the ids of at most max_count active charities, best match first. Each stage runs only
 -- if the earlier ones left room. Prefixes come first, so that no cap can lose an exact name.
 CREATE FUNCTION search_charities(query text, max_count integer) RETURNS bigint[]
-LANGUAGE plpgsql SET synchronize_seqscans = off AS $$
+LANGUAGE plpgsql AS $$
 DECLARE
-  candidate_limit CONSTANT integer := 200;
-  phrase text COLLATE "C" := normalize_search_text(query);
-  pattern text := '%' || replace(regexp_replace(phrase, '[\\%_]', '\\\&', 'g'), ' ', '%') || '%';
+  phrase text := normalize_search_text(query);
+  words text[] := string_to_array(phrase, ' ');
+  corrected_words text[];
   ids bigint[];
 BEGIN
   IF phrase = '' THEN
-    RETURN '{}';
+    RETURN NULL;
   END IF;
 
   ids := ARRAY(
@@ -91,25 +161,14 @@ BEGIN
   );
 
   IF cardinality(ids) < max_count THEN
-    ids := ids || ARRAY(
-      SELECT id FROM (
-        SELECT id, search_name, search_text FROM charities
-        WHERE active AND search_text LIKE pattern AND NOT starts_with(search_name, phrase)
-        LIMIT candidate_limit
-      ) AS candidates
-      ORDER BY strpos(search_text, ' ' || phrase) = 0, search_name, id
-    );
+    ids := ids || find_charities_containing(words, phrase);
   END IF;
 
-  IF cardinality(ids) = 0 AND phrase ~ '^[^%_]{4,}$' THEN
-    PERFORM set_config('pg_trgm.word_similarity_threshold', '0.45', true);
-    ids := ARRAY(
-      SELECT id FROM (
-        SELECT id, search_text FROM charities
-        WHERE active AND phrase COLLATE "default" <% search_text LIMIT candidate_limit
-      ) AS candidates
-      ORDER BY phrase <<-> search_text, id
-    );
+  IF cardinality(ids) = 0 THEN
+    corrected_words := ARRAY(SELECT correct_charity_word(word) FROM unnest(words) AS word);
+    IF corrected_words <> words THEN
+      ids := find_charities_containing(corrected_words, phrase);
+    END IF;
   END IF;
 
   RETURN ids[:max_count];

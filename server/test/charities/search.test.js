@@ -82,6 +82,20 @@ test('finds a misspelled name', async () => {
   ]);
 });
 
+test('does not match on the common word of a misspelled name alone', async () => {
+  await createNamedCharities('Pawtuxet Foundation', 'Other Foundation');
+
+  assert.deepEqual(await searchNames('pawtuxit foundation'), [
+    'Pawtuxet Foundation',
+  ]);
+});
+
+test('matches one or two letters only at the start of a word', async () => {
+  await createNamedCharities('Camp Yx', 'Onyx Club');
+
+  assert.deepEqual(await searchNames('yx'), ['Camp Yx']);
+});
+
 test('finds nothing for unrelated text', async () => {
   assert.deepEqual(await searchNames('xqzvjk'), []);
 });
