@@ -1,10 +1,11 @@
 import { EventsScreen } from '../../screens/events/EventsScreen';
 import { MerchantDetailScreen } from '../../screens/merchant-detail/MerchantDetailScreen';
+import { MerchantsScreen } from '../../screens/merchants/MerchantsScreen';
 
 export const merchantScreens = [
   {
     name: 'Merchants',
-    component: () => null,
+    component: MerchantsScreen,
     path: 'merchants',
     tabIcon: 'storefront',
   },
