@@ -24,7 +24,9 @@ test('check 8: following a merchant adds its event to Home and to the followed f
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(getMerchantButton('Tomorrow')).toBeVisible();
-  await page.getByRole('button', { name: 'See all' }).first().click();
+  await page
+    .getByRole('button', { name: 'See all double-donation days' })
+    .click();
   await page.getByRole('radio', { name: 'Followed' }).click();
   await expect(page.getByRole('button', { name: /donates/ })).toHaveCount(1);
   await expect(getMerchantButton('Double Day')).toContainText('3% → 5%');

@@ -82,7 +82,7 @@ test('the radius picker changes the radius', async () => {
   await userEvent.press(
     await screen.findByRole('combobox', { name: 'Radius' }),
   );
-  fireEvent(screen.getByTestId('ios_picker'), 'valueChange', '50');
+  fireEvent(screen.getByTestId('ios_picker'), 'valueChange', '50', 3);
 
   expect(await screen.findByText('Food · 40 km')).toBeVisible();
 });

@@ -31,7 +31,8 @@ export const useFollowedEvents = () => {
 export const useEvents = ({ isFollowedOnly }) => {
   const { httpClient } = useSession();
   const { loadLastCoordinates } = useCoordinatesLoader();
-  const postalCode = useProfile().data?.postalCode;
+  const profileQuery = useProfile();
+  const postalCode = profileQuery.data?.postalCode;
   return useInfiniteQuery({
     queryKey: queryKeys.events.list({ isFollowedOnly }),
     queryFn: async ({ pageParam }) => {
@@ -44,6 +45,7 @@ export const useEvents = ({ isFollowedOnly }) => {
       });
     },
     select: selectPagedEvents,
+    enabled: !profileQuery.isPending,
     ...CURSOR_PAGINATION,
   });
 };

@@ -64,13 +64,15 @@ export const useOrigin = () => {
     isPending,
     isFetching,
   } = useQuery(useCoordinatesOptions());
-  const postalCode = useProfile().data?.postalCode;
+  const { data: profile, isLoadingError } = useProfile();
+  const postalCode = profile?.postalCode;
   const hasOrigin = Boolean(coordinates || postalCode);
   return {
     coordinates,
     postalCode,
-    hasOrigin,
-    isOriginMissing: !hasOrigin && !isPending,
+    // The server knows the postal code even when the profile failed to load.
+    canSearch: hasOrigin || isLoadingError,
+    isOriginMissing: !hasOrigin && !isPending && profile !== undefined,
     isLocating: isFetching,
   };
 };

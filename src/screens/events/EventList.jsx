@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import {
   Footnote,
   MultiplierBadge,
+  NextPageFooter,
   Notice,
   useScreenInsets,
 } from '../../components/common';
-import { NextPageFooter } from '../../components/merchants/NextPageFooter';
 import { EVENT_RADIUS_KM } from '../../hooks/useEvents';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';

@@ -7,10 +7,10 @@ import {
   NavigationHeader,
   OfflineBanner,
   Screen,
+  ScrollArea,
   SegmentedControl,
   SkeletonList,
 } from '../../components/common';
-import { ScrollArea } from '../../components/merchants/ScrollArea';
 import { useEvents } from '../../hooks/useEvents';
 import { useSavedData } from '../../hooks/useOffline';
 import { spacing } from '../../theme';

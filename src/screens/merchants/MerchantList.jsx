@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { NextPageFooter } from '../../components/merchants/NextPageFooter';
+import { NextPageFooter } from '../../components/common';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
 import { MerchantListItem } from './MerchantListItem';

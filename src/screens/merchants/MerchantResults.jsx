@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, SkeletonList } from '../../components/common';
-import { ScrollArea } from '../../components/merchants/ScrollArea';
+import {
+  EmptyState,
+  ErrorState,
+  ScrollArea,
+  SkeletonList,
+} from '../../components/common';
 import { MapResults } from './MapResults';
 import { MerchantList } from './MerchantList';
 

@@ -41,7 +41,7 @@ export const MerchantsScreen = () => {
   const [isOriginSheetVisible, setIsOriginSheetVisible] = useState(false);
   const { inputs, filters, updateInputs, clearFilters } = useMerchantFilters();
   const origin = useOrigin();
-  const listQuery = useMerchants(filters, { enabled: origin.hasOrigin });
+  const listQuery = useMerchants(filters, { enabled: origin.canSearch });
   const { isShowingSavedData, savedAt } = useSavedData(listQuery);
 
   if (origin.isOriginMissing && !isShowingSavedData) {
