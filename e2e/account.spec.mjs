@@ -1,3 +1,4 @@
+import { signIn } from './helpers/entry.mjs';
 import { expect, test } from './helpers/test.mjs';
 
 test('check 12: deleting the account blocks sign-in, detaches the card and keeps the charity total', async ({
@@ -18,11 +19,7 @@ test('check 12: deleting the account blocks sign-in, detaches the card and keeps
     .getByRole('button', { name: 'Delete account' })
     .click();
 
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  const form = page.frameLocator('iframe');
-  await form.getByLabel('Email').fill(supporter.email);
-  await form.getByLabel('Password', { exact: true }).fill(supporter.password);
-  await form.getByRole('button', { name: 'Sign in' }).click();
+  const form = await signIn(page, supporter);
   await expect(form.getByText('Incorrect email or password')).toBeVisible();
   await expect
     .poll(() =>
