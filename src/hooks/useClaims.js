@@ -20,7 +20,7 @@ import {
 export const useMerchantSearch = query => {
   const { httpClient } = useSession();
   return useQuery({
-    queryKey: [...queryKeys.merchants.all, 'search', { query }],
+    queryKey: queryKeys.merchants.search(query),
     queryFn: () => searchMerchants(httpClient, query),
     placeholderData: keepPreviousData,
   });
@@ -30,7 +30,7 @@ export const useMerchantSearch = query => {
 export const useCardHistory = () => {
   const { httpClient } = useSession();
   return useQuery({
-    queryKey: [...queryKeys.cards, 'all'],
+    queryKey: queryKeys.cardHistory,
     queryFn: () => fetchCardHistory(httpClient),
   });
 };

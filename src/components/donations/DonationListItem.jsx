@@ -14,6 +14,23 @@ import {
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
+const buildRowLabel = (t, donation) =>
+  [
+    t('row.label', {
+      merchant: donation.merchantName,
+      amount: formatMoney(donation.netDonationCents),
+      charity: donation.charityName,
+      status: t(`common:status.${donation.status}`),
+      purchase: formatMoney(donation.purchaseCents),
+      date: formatDate(donation.localDate),
+    }),
+    donation.multiplier > 1 && t('row.doubledLabel'),
+    donation.refundedCents > 0 &&
+      t('row.refundLabel', { amount: formatMoney(donation.refundedCents) }),
+  ]
+    .filter(Boolean)
+    .join('. ');
+
 const DonationAmount = ({ donation, style }) => (
   <View style={style}>
     <View style={styles.amounts}>
@@ -38,25 +55,16 @@ export const DonationListItem = memo(
     const { t } = useTranslation('donations');
     const isStacked =
       useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
-    const isDoubled = donation.multiplier > 1;
-    const purchase = formatMoney(donation.purchaseCents);
 
     return (
       <ListItem
-        aria-label={t(isDoubled ? 'row.doubledLabel' : 'row.label', {
-          merchant: donation.merchantName,
-          amount: formatMoney(donation.netDonationCents),
-          charity: donation.charityName,
-          status: t(`common:status.${donation.status}`),
-          purchase,
-          date: formatDate(donation.localDate),
-        })}
+        aria-label={buildRowLabel(t, donation)}
         leading={<CategoryIcon category={donation.merchantCategory} />}
         title={donation.merchantName}
-        titleAccessory={isDoubled && <MultiplierBadge />}
+        titleAccessory={donation.multiplier > 1 && <MultiplierBadge />}
         subtitle={t('row.subtitle', {
           date: formatMonthDay(donation.localDate),
-          purchase,
+          purchase: formatMoney(donation.purchaseCents),
         })}
         trailing={
           !isStacked && (

@@ -16,28 +16,20 @@ import { formatMoney } from '../../utils/numbers';
 import { ClaimAction } from './ClaimAction';
 import {
   buildOutcomeMessage,
-  getNextScreen,
+  getNextRoute,
   isUnmatched,
   OUTCOME_APPEARANCES,
 } from './outcomes';
 
 export const CheckResult = ({ check, purchase, card }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const navigation = useNavigation();
   const { outcome, donations } = check;
   const { icon, tone } = OUTCOME_APPEARANCES[outcome];
-  const nextScreen = getNextScreen(check, card);
+  const nextRoute = getNextRoute(check, purchase, card);
   const hasClaimAction = check.isClaimable || check.claimId !== null;
   const title = t(`outcome.${outcome}.title`);
   useAnnouncement(title);
-
-  const openNextScreen = () =>
-    navigation.navigate(
-      nextScreen,
-      nextScreen === 'MerchantDetail'
-        ? { merchantId: purchase.merchantId }
-        : undefined,
-    );
 
   return (
     <Section title={t('result.title')}>
@@ -45,7 +37,7 @@ export const CheckResult = ({ check, purchase, card }) => {
         icon={icon}
         tone={tone}
         title={title}
-        message={t('claims.purchase', {
+        message={t('list.purchase', {
           date: formatMonthDay(purchase.purchaseDate),
           amount: formatMoney(purchase.amountCents),
           card: card ? t('common:cardLabel', card) : t('form.unlinkedCard'),
@@ -55,10 +47,10 @@ export const CheckResult = ({ check, purchase, card }) => {
         <Text color="onSurfaceVariant">
           {buildOutcomeMessage(t, check, purchase.amountCents)}
         </Text>
-        {nextScreen && (
+        {nextRoute && (
           <Button
             label={t(`outcome.${outcome}.action`)}
-            onPress={openNextScreen}
+            onPress={() => navigation.navigate(...nextRoute)}
           />
         )}
         {hasClaimAction && (

@@ -15,7 +15,7 @@ import { useWriteGuard } from '../../hooks/useOffline';
 const MAX_NOTE_LENGTH = 500;
 
 export const ClaimAction = ({ purchase, hasClaim }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const navigation = useNavigation();
   const { guardWrite } = useWriteGuard();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

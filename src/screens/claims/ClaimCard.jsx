@@ -18,13 +18,13 @@ const STATUS_APPEARANCES = {
 
 export const ClaimCard = ({ claim }) => {
   const styles = useStyles();
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   return (
     <Card isPadded={false}>
       <ListItem
         leading={<CategoryIcon category={claim.merchantCategory} />}
         title={claim.merchantName}
-        subtitle={t('claims.purchase', {
+        subtitle={t('list.purchase', {
           date: formatDate(claim.purchaseDate),
           amount: formatMoney(claim.amountCents),
           card: t('common:cardLabel', {
@@ -36,13 +36,13 @@ export const ClaimCard = ({ claim }) => {
       <View style={styles.body}>
         {claim.note ? (
           <Text color="onSurfaceVariant">
-            {t('claims.note', { note: claim.note })}
+            {t('list.note', { note: claim.note })}
           </Text>
         ) : null}
         {claim.answer ? (
           <View style={styles.answer}>
             <Text variant="captionStrong" color="textLink">
-              {t('claims.answerHeading', {
+              {t('list.answerHeading', {
                 date: formatDate(claim.answeredAt),
               })}
             </Text>
@@ -51,11 +51,11 @@ export const ClaimCard = ({ claim }) => {
         ) : null}
         <View style={styles.footer}>
           <Badge
-            label={t(`claims.status.${claim.status}`)}
+            label={t(`list.status.${claim.status}`)}
             {...STATUS_APPEARANCES[claim.status]}
           />
           <Text variant="caption" color="onSurfaceVariant">
-            {t('claims.filedOn', { date: formatDate(claim.createdAt) })}
+            {t('list.filedOn', { date: formatDate(claim.createdAt) })}
           </Text>
         </View>
       </View>

@@ -17,27 +17,27 @@ import { spacing } from '../../theme';
 import { ClaimCard } from './ClaimCard';
 
 export const ClaimsScreen = ({ navigation }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const query = useClaims();
   const { isShowingSavedData, savedAt } = useSavedData(query);
 
   return (
     <Screen
-      header={<NavigationHeader title={t('claims.title')} />}
+      header={<NavigationHeader title={t('list.title')} />}
       banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
       contentStyle={styles.content}
       {...usePullToRefresh(query)}
     >
       {query.isPending && <SkeletonList rowCount={3} />}
       {query.isLoadingError && (
-        <ErrorState title={t('claims.errorTitle')} onRetry={query.refetch} />
+        <ErrorState title={t('list.errorTitle')} onRetry={query.refetch} />
       )}
       {query.data?.length === 0 && (
         <EmptyState
-          title={t('claims.emptyTitle')}
-          message={t('claims.emptyMessage')}
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
           action={{
-            label: t('claims.emptyAction'),
+            label: t('list.emptyAction'),
             onPress: () => navigation.popTo('MissingDonation'),
           }}
         />
@@ -51,7 +51,7 @@ export const ClaimsScreen = ({ navigation }) => {
       {query.hasNextPage && (
         <Button
           variant="secondary"
-          label={t('claims.loadMore')}
+          label={t('list.loadMore')}
           isLoading={query.isFetchingNextPage}
           onPress={() => query.fetchNextPage()}
         />

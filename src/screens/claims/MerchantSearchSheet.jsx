@@ -19,7 +19,7 @@ import { spacing } from '../../theme';
 const SEARCH_DELAY_MS = 250;
 
 const SearchResults = ({ searchText, onSelect }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const query = useMerchantSearch(searchText);
 
   if (query.isPending) {
@@ -63,7 +63,7 @@ const SearchResults = ({ searchText, onSelect }) => {
 };
 
 export const MerchantSearchSheet = ({ isVisible, onSelect, onClose }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const [searchText, setSearchText] = useState('');
   const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   return (

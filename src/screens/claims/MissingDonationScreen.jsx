@@ -16,7 +16,7 @@ import { radii, useReducedMotion } from '../../theme';
 import { PurchaseChecker } from './PurchaseChecker';
 
 export const MissingDonationScreen = ({ navigation }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
   const cardsQuery = useCardHistory();
@@ -57,8 +57,8 @@ export const MissingDonationScreen = ({ navigation }) => {
         <ListGroup>
           <ListItem
             leading={<IconTile icon="file-search" />}
-            title={t('claims.title')}
-            subtitle={t('claims.openCount', { count: openClaimCount })}
+            title={t('list.title')}
+            subtitle={t('list.openCount', { count: openClaimCount })}
             hasChevron
             onPress={() => navigation.navigate('Claims')}
           />

@@ -21,7 +21,7 @@ const buildPurchase = ({ merchant, date, amount, cardId }) => ({
 });
 
 export const PurchaseChecker = ({ cards, onResultLayout }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const isOffline = useIsOffline();
   const {
     data: check,

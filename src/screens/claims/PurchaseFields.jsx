@@ -16,7 +16,7 @@ const MAX_AMOUNT_CENTS = 100000000;
 const EXAMPLE_AMOUNT_CENTS = 2450;
 
 export const MerchantField = ({ control }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const { field, fieldState } = useController({
     control,
@@ -48,7 +48,7 @@ export const MerchantField = ({ control }) => {
 };
 
 export const AmountField = ({ control, style }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
 
   const validateAmount = text => {
     const cents = parseAmount(text);
@@ -87,7 +87,7 @@ export const AmountField = ({ control, style }) => {
 };
 
 export const CardField = ({ control, cards }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const { field, fieldState } = useController({
     control,
     name: 'cardId',

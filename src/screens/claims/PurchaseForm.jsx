@@ -12,7 +12,7 @@ import { AmountField, CardField, MerchantField } from './PurchaseFields';
 const MIN_COLUMN_WIDTH = 148;
 
 export const PurchaseForm = ({ control, cards, children }) => {
-  const { t } = useTranslation('donations');
+  const { t } = useTranslation('claims');
   const { colors } = useTheme();
   const { DatePicker } = usePlatform();
   const { fontScale } = useWindowDimensions();

@@ -1,30 +1,13 @@
 import { formatDate, formatTime } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 
-/** `nextScreen` is where the outcome's action leads. */
 export const OUTCOME_APPEARANCES = {
   counted: { icon: 'check-circle', tone: 'success' },
   refunded: { icon: 'undo', tone: 'danger' },
-  card_not_linked: {
-    icon: 'credit-card-off',
-    tone: 'danger',
-    nextScreen: 'AddCard',
-  },
-  card_expired: {
-    icon: 'credit-card-clock',
-    tone: 'danger',
-    nextScreen: 'Cards',
-  },
-  no_active_charity: {
-    icon: 'heart-off',
-    tone: 'danger',
-    nextScreen: 'Charities',
-  },
-  merchant_paused: {
-    icon: 'store-clock',
-    tone: 'neutral',
-    nextScreen: 'MerchantDetail',
-  },
+  card_not_linked: { icon: 'credit-card-off', tone: 'danger' },
+  card_expired: { icon: 'credit-card-clock', tone: 'danger' },
+  no_active_charity: { icon: 'heart-off', tone: 'danger' },
+  merchant_paused: { icon: 'store-clock', tone: 'neutral' },
   below_minimum: { icon: 'cash-remove', tone: 'neutral' },
   unsupported_currency: { icon: 'currency-usd-off', tone: 'neutral' },
   awaiting_feed: { icon: 'clock-outline', tone: 'info' },
@@ -36,11 +19,22 @@ const CARD_OUTCOMES = ['card_not_linked', 'card_expired'];
 export const isUnmatched = ({ outcome }) =>
   outcome === 'awaiting_feed' || outcome === 'no_match';
 
-/** Returns the screen that resolves the outcome; none when the card has been linked since. */
-export const getNextScreen = ({ outcome }, card) =>
-  CARD_OUTCOMES.includes(outcome) && card?.status === 'active'
-    ? undefined
-    : OUTCOME_APPEARANCES[outcome].nextScreen;
+/** Returns the arguments of `navigate` for the outcome's next step, if it has one. */
+export const getNextRoute = ({ outcome }, { merchantId }, card) => {
+  if (!CARD_OUTCOMES.includes(outcome)) {
+    const routesByOutcome = {
+      no_active_charity: ['Charities'],
+      merchant_paused: ['MerchantDetail', { merchantId }],
+    };
+    return routesByOutcome[outcome];
+  }
+  if (card?.status === 'active') {
+    return undefined;
+  }
+  return card?.status === 'expired'
+    ? ['AddCard', { replacedCardId: card.id }]
+    : ['AddCard'];
+};
 
 export const buildOutcomeMessage = (t, check, amountCents) => {
   const {

@@ -30,7 +30,7 @@ export const DonationsHeader = ({
   const { t } = useTranslation('donations');
   const actionProps = {
     icon: 'help-circle-outline',
-    label: t('check.title'),
+    label: t('missingDonation'),
     onPress: onOpenMissingDonation,
   };
   return (

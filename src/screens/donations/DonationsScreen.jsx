@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OfflineBanner, Screen } from '../../components/common';
 import { useDonations, useDonationSummary } from '../../hooks/useDonations';
@@ -18,10 +19,17 @@ const COLLAPSE_OFFSET = 120;
 
 export const DonationsScreen = ({ navigation }) => {
   const { t } = useTranslation('donations');
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isShareOpen, setIsShareOpen] = useState(false);
-  const { filter, charityName, changeFilter, ...filterOptions } =
-    useDonationFilter();
+  const {
+    filter,
+    charityLabel,
+    soleCharityName,
+    changeFilter,
+    ...filterOptions
+  } = useDonationFilter();
   const summaryQuery = useDonationSummary(filter);
   const listQuery = useDonations(filter);
   const { isShowingSavedData, savedAt } = useSavedData(summaryQuery, listQuery);
@@ -33,6 +41,10 @@ export const DonationsScreen = ({ navigation }) => {
       listQuery.fetchNextPage();
     }
   };
+  const showYear = year => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+    changeFilter({ year });
+  };
   const openDonation = useCallback(
     ({ id }) => navigation.navigate('DonationDetail', { donationId: id }),
     [navigation],
@@ -41,7 +53,7 @@ export const DonationsScreen = ({ navigation }) => {
     summary &&
     t('filter.description', {
       total: formatMoney(summary.totalCents),
-      charity: charityName ?? t('filter.allCharities'),
+      charity: charityLabel,
       year: filter.year ?? t('filter.allYears'),
     });
 
@@ -58,6 +70,7 @@ export const DonationsScreen = ({ navigation }) => {
       banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
     >
       <DonationList
+        ref={listRef}
         donations={listQuery.data}
         monthTotals={summary?.months}
         hasYearFilter={Boolean(filter.year)}
@@ -93,14 +106,14 @@ export const DonationsScreen = ({ navigation }) => {
             summaryQuery={summaryQuery}
             year={filter.year}
             onRetry={onRefresh}
-            onSelectYear={year => changeFilter({ year })}
+            onSelectYear={showYear}
           />
         }
       />
       <ShareSheet
         isVisible={isShareOpen}
         filter={filter}
-        charityName={charityName}
+        charityName={soleCharityName}
         totalCents={summary?.totalCents}
         onClose={() => setIsShareOpen(false)}
       />

@@ -23,9 +23,13 @@ export const useDonationFilter = () => {
       .map(year => ({ value: year, label: String(year) })),
   ];
 
+  const selectedCharity = charities.find(({ id }) => id === filter.charityId);
+
   return {
     filter,
-    charityName: charities.find(({ id }) => id === filter.charityId)?.name,
+    charityLabel: selectedCharity?.name ?? t('filter.allCharities'),
+    soleCharityName:
+      charities.length === 1 ? charities[0].name : selectedCharity?.name,
     charityOptions,
     yearOptions,
     changeFilter: changes =>
