@@ -2,7 +2,7 @@ import { Type } from '@sinclair/typebox';
 import { ApiError, formatValue } from './errors.js';
 import { DryRunQuery } from './schemas.js';
 
-const MAX_UPLOAD_BYTES = 64 * 1024 * 1024;
+export const MAX_UPLOAD_BYTES = 64 * 1024 * 1024;
 export const MAX_UPLOAD_ROW_COUNT = 250_000;
 /** The most errors, and the most conflicts, that one report lists. */
 export const MAX_REPORT_ENTRY_COUNT = 1000;

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
+import { generateDatabaseUrl } from '../../dev/template-databases.js';
 import { ADMIN_TOKEN, DEMO_SUPPORTER } from '../../dev/test-logins.js';
-import { generateDatabaseUrl } from '../helpers/database.js';
 import { startApiProcess, startProcess } from '../helpers/processes.js';
 
 async function createEmptyDatabase(testContext) {
-  const databaseUrl = generateDatabaseUrl();
+  const databaseUrl = generateDatabaseUrl('test');
   await createDatabaseIfMissing(databaseUrl);
   testContext.after(() => dropDatabase(databaseUrl));
   return databaseUrl;

@@ -4,11 +4,11 @@ import { DEFAULT_ENVIRONMENT } from '../../dev/environment.js';
 import { createFakePaymentProvider } from '../../dev/fake-payments/provider.js';
 import { registerFakePaymentRoutes } from '../../dev/fake-payments/routes.js';
 import { createManualClock } from '../../dev/manual-clock.js';
+import { createDatabaseFromTemplate } from '../../dev/template-databases.js';
 import { buildApp } from '../../src/app.js';
 import { loadConfig } from '../../src/config.js';
 import { createPool } from '../../src/lib/database.js';
 import { insertAdminToken } from '../../src/modules/admins/repository.js';
-import { createTestDatabase } from './database.js';
 import { ADMIN } from './requests.js';
 
 /** Noon on a Thursday in New York. */
@@ -24,7 +24,7 @@ export async function createTestApp({
   environment,
   ...dependencies
 } = {}) {
-  const databaseUrl = await createTestDatabase();
+  const databaseUrl = await createDatabaseFromTemplate('test');
   const app = await buildInstance({
     config: loadConfig({
       ...DEFAULT_ENVIRONMENT,

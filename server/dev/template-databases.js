@@ -1,32 +1,24 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
+import { migrateDatabase } from '../src/lib/migrations.js';
 import {
   createDatabaseIfMissing,
   dropDatabase,
   hasDatabase,
   replaceDatabaseName,
   runOnDatabaseServer,
-} from '../../dev/databases.js';
-import { DATABASE_URL } from '../../dev/environment.js';
-import { migrateDatabase } from '../../src/lib/migrations.js';
+} from './databases.js';
+import { DATABASE_URL } from './environment.js';
 
-const MIGRATIONS_DIRECTORY = new URL('../../migrations/', import.meta.url);
+const MIGRATIONS_DIRECTORY = new URL('../migrations/', import.meta.url);
 
-/** Creates an empty, migrated database and returns its address. */
-export async function createTestDatabase() {
-  const databaseUrl = generateDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl, await prepareTemplate());
-  return databaseUrl;
-}
-
-export function generateDatabaseUrl() {
-  const databaseName = `nearkind_test_${randomBytes(6).toString('hex')}`;
-  return replaceDatabaseName(DATABASE_URL, databaseName);
-}
-
-/** Migrates one template database for each version of migrations/, and returns its name. */
-async function prepareTemplate() {
-  const templateName = `nearkind_template_${hashMigrations()}`;
+/**
+ * Copies the template database for `purpose` and returns the copy's address.
+ * The template is migrated, and filled by `populateDatabase(databaseUrl)`, once
+ * for each version of migrations/.
+ */
+export async function createDatabaseFromTemplate(purpose, populateDatabase) {
+  const templateName = `nearkind_template_${purpose}_${hashMigrations()}`;
   await runOnDatabaseServer(DATABASE_URL, async client => {
     await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
     if (await hasDatabase(client, templateName)) {
@@ -37,9 +29,18 @@ async function prepareTemplate() {
     await dropDatabase(draftUrl);
     await createDatabaseIfMissing(draftUrl);
     await migrateDatabase(draftUrl);
+    await populateDatabase?.(draftUrl);
     await client.query(`ALTER DATABASE ${draftName} RENAME TO ${templateName}`);
   });
-  return templateName;
+
+  const databaseUrl = generateDatabaseUrl(purpose);
+  await createDatabaseIfMissing(databaseUrl, templateName);
+  return databaseUrl;
+}
+
+export function generateDatabaseUrl(purpose) {
+  const databaseName = `nearkind_${purpose}_${randomBytes(6).toString('hex')}`;
+  return replaceDatabaseName(DATABASE_URL, databaseName);
 }
 
 function hashMigrations() {
