@@ -56,6 +56,25 @@ test('creates none from the same file after a spreadsheet dropped its zeros', as
   assert.deepEqual([report.createdCount, report.updatedCount], [0, 1]);
 });
 
+test('refuses an IRS file that lacks an eligibility column', async () => {
+  const refusal = await importCharities(app, [
+    'EIN,NAME,CITY,SUBSECTION',
+    '001000010,YACHT CLUB,NEWPORT,07',
+  ]);
+
+  assert.equal(
+    refusal.message,
+    'An IRS file needs all of the columns SUBSECTION, DEDUCTIBILITY, STATUS',
+  );
+});
+
+test('turns a line break in a name into a space', async () => {
+  await importOrganizations({ EIN: '001000011', NAME: '"ALDER\nTRUST"' });
+
+  const [{ name }] = await findCharities(app, '001000011');
+  assert.equal(name, 'Alder Trust');
+});
+
 test('makes SORT_NAME searchable', async () => {
   await importOrganizations(
     { EIN: '001000006', NAME: 'PTA CONGRESS', SORT_NAME: 'QUONSET PTA' },

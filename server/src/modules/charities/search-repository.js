@@ -40,7 +40,7 @@ const FIND_SUGGESTIONS = prepareStatement(`
   ORDER BY
     coalesce(
       point(lng, lat) <-> point($2, $1) < ${NEARBY_DEGREES},
-      search_city = (SELECT normalize_search_text($3)) AND coalesce(state, $4) = $4,
+      search_city = (SELECT normalize_search_text($3)) AND coalesce(upper(state), $4) = $4,
       false
     ) DESC,
     coalesce(supporter_count, 0) DESC, point(lng, lat) <-> point($2, $1), search_name, id

@@ -1,10 +1,11 @@
 import { titleCase } from 'title-case';
+import { InvalidFileError } from '../../../lib/uploads.js';
 
 // The IRS writes names in upper case. These words keep it: initials, known acronyms, and the
 // state codes that are not also words or common abbreviations.
 const UPPER_CASE_WORDS = new RegExp(
   `\\b(${[
-    'a|v|pta|pto|ptsa|ptso|ymca|ywca|naacp|spca|vfw|usa|llc|fbo|ii|iii|iv',
+    'a|v|pta|pto|ptsa|ptso|ymca|ywca|naacp|spca|vfw|usa|llc|fbo|uw|ii|iii|iv',
     'ak|az|ca|ct|dc|fl|ga|ia|il|ks|ky|md|mn|nc|nd|nh|nj|nm|nv|ny|nyc|ri|sc|sd|tn|tx|ut|va|vt|wa|wi|wv|wy',
   ].join('|')})\\b`,
   'gi',
@@ -17,8 +18,17 @@ export const IRS_COLUMNS = {
   exemptionStatus: ['STATUS'],
 };
 
+/** Refuses a file with only some of the columns, whose ineligible rows cannot be told apart. */
 export function isIrsFile(headers) {
-  return Object.keys(IRS_COLUMNS).every(field => headers[field]);
+  if (!headers.subsection && !headers.deductibility) {
+    return false;
+  }
+  if (!Object.keys(IRS_COLUMNS).every(field => headers[field])) {
+    throw new InvalidFileError(
+      `An IRS file needs all of the columns ${Object.values(IRS_COLUMNS).join(', ')}`,
+    );
+  }
+  return true;
 }
 
 /**

@@ -60,7 +60,8 @@ export function parseCharityRow(values, headers) {
   if (isIrsRow && !isEligibleOrganization(values)) {
     return null;
   }
-  const formatName = isIrsRow ? convertToTitleCase : text => text;
+  const formatName = text =>
+    isIrsRow ? convertToTitleCase(normalizeName(text)) : normalizeName(text);
   // The IRS file has foreign and retired postal codes, which an admin cannot correct.
   const location = isIrsRow
     ? parsePostalCode(values.postalCode ?? '')
@@ -81,6 +82,11 @@ export function parseCharityRow(values, headers) {
     active: parseCell(values, 'active'),
     isIrsRow,
   };
+}
+
+/** A cell can hold line breaks, no-break spaces and decomposed accents. */
+function normalizeName(text) {
+  return text?.normalize().replace(/\s+/g, ' ');
 }
 
 function parseCell(values, field) {
