@@ -17,7 +17,12 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // Timers then advance only inside Testing Library's waits, and none outlives its test.
+  fakeTimers: { enableGlobally: true },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/setup.js'],
   // The first render transforms React Native, which is slow on a cold cache.
   testTimeout: 120_000,

@@ -1,9 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  notifyManager,
-  onlineManager,
-  timeoutManager,
-} from '@tanstack/react-query';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -18,24 +14,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction(notify => act(notify));
 
-// A throttled cache write that outlived its test would reach the next test's storage.
-const queryTimers = new Set();
-const trackTimer = timer => {
-  queryTimers.add(timer);
-  return timer;
-};
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) =>
-    trackTimer(setTimeout(callback, delay).unref()),
-  setInterval: (callback, delay) =>
-    trackTimer(setInterval(callback, delay).unref()),
-  clearTimeout: timer => clearTimeout(timer),
-  clearInterval: timer => clearInterval(timer),
-});
-
 beforeEach(async () => {
-  queryTimers.forEach(timer => clearTimeout(timer));
-  queryTimers.clear();
+  jest.clearAllTimers();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

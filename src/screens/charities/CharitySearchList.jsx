@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
+import { loadNextPage } from '../../api/pagination';
 import {
-  Button,
   EmptyState,
   ErrorState,
   ListGroupRow,
+  NextPageFooter,
   SearchField,
   SkeletonList,
 } from '../../components/common';
@@ -46,12 +47,6 @@ export const CharitySearchList = ({
   const search = useCharitySearch(query);
   const charities = search.data ?? [];
 
-  const loadNextPage = () => {
-    if (search.hasNextPage && !search.isFetching) {
-      search.fetchNextPage();
-    }
-  };
-
   return (
     <FlatList
       data={charities}
@@ -81,16 +76,9 @@ export const CharitySearchList = ({
       )}
       ListEmptyComponent={<SearchPlaceholder search={search} />}
       ListFooterComponent={
-        search.hasNextPage ? (
-          <Button
-            label={t('search.showMore')}
-            variant="text"
-            isLoading={search.isFetchingNextPage}
-            onPress={loadNextPage}
-          />
-        ) : null
+        <NextPageFooter query={search} style={styles.footer} />
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(search)}
       onEndReachedThreshold={0.5}
     />
   );
@@ -98,6 +86,7 @@ export const CharitySearchList = ({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  footer: { marginTop: spacing.md },
   header: {
     gap: spacing.xl,
     paddingTop: spacing.sm,
