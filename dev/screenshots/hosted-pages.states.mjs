@@ -1,0 +1,6 @@
+import { HOSTED_PAGE_STATES } from '../../e2e/helpers/hosted-pages.mjs';
+import { captureState } from './capture.mjs';
+
+for (const [stateName, arrangeState] of Object.entries(HOSTED_PAGE_STATES)) {
+  captureState(`hosted-${stateName}`, arrangeState);
+}
