@@ -1,6 +1,12 @@
 import { listSeriousViolations } from './helpers/accessibility.mjs';
-import { HOSTED_PAGE_STATES, submitForm } from './helpers/hosted-pages.mjs';
+import {
+  API_URL,
+  HOSTED_PAGE_STATES,
+  submitForm,
+} from './helpers/hosted-pages.mjs';
 import { expect, test } from './helpers/test.mjs';
+
+test.use({ baseURL: API_URL });
 
 for (const [stateName, arrangeState] of Object.entries(HOSTED_PAGE_STATES)) {
   test(`${stateName} has no serious axe violation in either theme`, async ({
@@ -8,6 +14,7 @@ for (const [stateName, arrangeState] of Object.entries(HOSTED_PAGE_STATES)) {
     api,
   }) => {
     await arrangeState({ page, api });
+    await expect(page).toHaveTitle(/ · Nearkind$/);
 
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });

@@ -1,4 +1,5 @@
-import { submitForm } from './helpers/hosted-pages.mjs';
+import { openSignInForm } from './helpers/entry.mjs';
+import { API_URL, submitForm } from './helpers/hosted-pages.mjs';
 import { waitForEmailedPath } from './helpers/mail.mjs';
 import { expect, test } from './helpers/test.mjs';
 
@@ -8,9 +9,8 @@ test('resets a forgotten password by email and signs in with it', async ({
   api,
 }) => {
   const { email } = await api.createSupporter();
-  const hostedPage = page.frameLocator('iframe');
   await page.goto('/');
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  const hostedPage = await openSignInForm(page);
   await hostedPage.getByRole('link', { name: 'Forgot password?' }).click();
   await hostedPage
     .getByRole('heading', { name: 'Reset your password' })
@@ -19,7 +19,7 @@ test('resets a forgotten password by email and signs in with it', async ({
 
   const browserPage = await context.newPage();
   await browserPage.goto(
-    await waitForEmailedPath(email, '/auth/reset-password'),
+    API_URL + (await waitForEmailedPath(email, '/auth/reset-password')),
   );
   await submitForm(browserPage, 'Change password', {
     'New password': 'battery staple',

@@ -1,7 +1,13 @@
-import { createCardFormPath, submitForm } from './helpers/hosted-pages.mjs';
+import {
+  API_URL,
+  createCardFormPath,
+  submitForm,
+} from './helpers/hosted-pages.mjs';
 import { expect, test } from './helpers/test.mjs';
 
 const SUCCEEDED_SETUP = { status: 'succeeded', payment_method: 'pm_1' };
+
+test.use({ baseURL: API_URL });
 
 /** Runs in the page, in place of Stripe.js. */
 function defineStripe(confirmationResult) {

@@ -1,5 +1,8 @@
 import { waitForEmailedPath } from './mail.mjs';
 
+/** The preview answers every top-level navigation with the app, so a hosted page is opened here. */
+export const API_URL = `http://127.0.0.1:${process.env.PORT}`;
+
 const SIGN_IN_QUERY = `?codeChallenge=${'A'.repeat(43)}`;
 
 /** Fills the inputs of a hosted page, keyed by label, and presses `buttonName`. */
