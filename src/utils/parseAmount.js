@@ -1,18 +1,18 @@
 import { getNumberFormatSettings } from 'react-native-localize';
 
 // Either separator may precede the cents, because Android's keypad may not offer the locale's own.
-const AMOUNT_PATTERN = /^(.*?)(?:[.,](\d{0,2}))?$/;
-const DOLLARS_PATTERN = /^(\d*|[1-9]\d{0,2}( \d{3})+)$/;
+const AMOUNT_PATTERN = /^(.*?)(?:[.,](\d{0,2}))?$/s;
+const DOLLARS_PATTERN = /^(\d*|[1-9]\d{0,2}(\s\d{3})+)$/;
 
 /** Returns the cents in `text`, typed in the device locale, or undefined. No float is involved. */
 export const parseAmount = text => {
   const { groupingSeparator } = getNumberFormatSettings();
   const [, dollarText, cents = ''] = AMOUNT_PATTERN.exec(
-    text.replace(/\s|(US)?\$/g, ''),
+    text.replace(/(US)?\$/, '').trim(),
   );
-  const groups = dollarText.split(groupingSeparator || ' ');
-  if (!DOLLARS_PATTERN.test(groups.join(' ')) || !(dollarText || cents)) {
+  const dollars = dollarText.split(groupingSeparator || ' ').join(' ');
+  if (!DOLLARS_PATTERN.test(dollars) || !(dollars || cents)) {
     return undefined;
   }
-  return Number(groups.join('') + cents.padEnd(2, '0'));
+  return Number(dollars.replace(/\s/g, '') + cents.padEnd(2, '0'));
 };

@@ -11,8 +11,6 @@ import {
 } from '../../components/common';
 import { DonationListItem } from '../../components/donations/DonationListItem';
 import { spacing } from '../../theme';
-import { formatMonthDay } from '../../utils/dates';
-import { formatMoney } from '../../utils/numbers';
 import { ClaimAction } from './ClaimAction';
 import {
   buildOutcomeMessage,
@@ -37,11 +35,7 @@ export const CheckResult = ({ check, purchase, card }) => {
         icon={icon}
         tone={tone}
         title={title}
-        message={t('list.purchase', {
-          date: formatMonthDay(purchase.purchaseDate),
-          amount: formatMoney(purchase.amountCents),
-          card: card ? t('common:cardLabel', card) : t('form.unlinkedCard'),
-        })}
+        message={card ? t('common:cardLabel', card) : t('form.unlinkedCard')}
         style={styles.card}
       >
         <Text color="onSurfaceVariant">

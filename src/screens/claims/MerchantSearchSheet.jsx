@@ -16,7 +16,7 @@ import {
 import { useMerchantSearch } from '../../hooks/useClaims';
 import { spacing } from '../../theme';
 
-const SEARCH_DELAY_MS = 250;
+const SEARCH_DEBOUNCE_MS = 250;
 
 const SearchResults = ({ searchText, onSelect }) => {
   const { t } = useTranslation('claims');
@@ -65,7 +65,7 @@ const SearchResults = ({ searchText, onSelect }) => {
 export const MerchantSearchSheet = ({ isVisible, onSelect, onClose }) => {
   const { t } = useTranslation('claims');
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
   return (
     <BottomSheet
       isVisible={isVisible}

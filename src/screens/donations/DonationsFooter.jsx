@@ -7,7 +7,7 @@ import {
   IconTile,
   ListGroup,
   ListItem,
-  Notice,
+  NextPageFooter,
   PromptCard,
   SkeletonList,
 } from '../../components/common';
@@ -95,30 +95,17 @@ export const DonationsFooter = ({
       />
     );
   }
-  if (listQuery.isFetchNextPageError && !listQuery.isFetching) {
-    return (
-      <Notice
-        tone="danger"
-        message={t('list.nextPageError')}
-        action={{
-          label: t('common:tryAgain'),
-          onPress: () => listQuery.fetchNextPage(),
-        }}
-        style={styles.block}
-      />
-    );
+  if (listQuery.isPending) {
+    return <SkeletonList rowCount={5} style={styles.block} />;
   }
-  if (listQuery.isPending || listQuery.isFetchingNextPage) {
-    return (
-      <SkeletonList
-        rowCount={listQuery.isPending ? 5 : 2}
-        style={styles.block}
-      />
-    );
+  if (listQuery.hasNextPage) {
+    return <NextPageFooter query={listQuery} style={styles.block} />;
   }
-  return summaryQuery.data && !listQuery.hasNextPage ? (
-    <ListEnd summary={summaryQuery.data} {...listEndProps} />
-  ) : null;
+  return (
+    summaryQuery.data && (
+      <ListEnd summary={summaryQuery.data} {...listEndProps} />
+    )
+  );
 };
 
 const styles = StyleSheet.create({
