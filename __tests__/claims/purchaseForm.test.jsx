@@ -28,7 +28,7 @@ test('sends the merchant, the picked date, the cents and the only card', async (
 
 test('sends no cardId for a card that is not in the list', async () => {
   const server = await fillPurchaseForm();
-  await selectOption('Card', 'unlinked');
+  await selectOption('Card', 'Another card');
 
   expect(await submitPurchase(server)).not.toHaveProperty('cardId');
 });

@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { screen } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import {

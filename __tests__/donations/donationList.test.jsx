@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import {
@@ -67,7 +66,7 @@ test('filters the rows by charity', async () => {
   await renderDonations(createInMemoryServer({ donations }));
   await screen.findByTestId('donation-summary');
 
-  await selectOption('Charity', '2');
+  await selectOption('Charity', 'Mossy Paws Rescue');
 
   expect(await screen.findByText('Okra & Ember')).toBeOnTheScreen();
   expect(screen.queryByText('Tidemere Market')).not.toBeOnTheScreen();

@@ -18,7 +18,7 @@ const renderDonations = async () => {
 
 test("shares the year's total with the selected charity's name", async () => {
   const { share } = await renderDonations();
-  await selectOption('Charity', '2');
+  await selectOption('Charity', 'Mossy Paws Rescue');
 
   await pressButton('Share or export');
   await pressButton('Share total');

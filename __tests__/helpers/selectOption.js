@@ -1,8 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-/** Opens the picker labeled `name`, selects `value` and closes the picker. */
-export const selectOption = async (name, value) => {
+/** Opens the picker labeled `name`, selects `optionLabel` and closes the picker. */
+export const selectOption = async (name, optionLabel) => {
   await userEvent.press(await screen.findByRole('combobox', { name }));
-  fireEvent(screen.getByTestId('ios_picker'), 'valueChange', String(value));
+  const picker = screen.getByTestId('ios_picker');
+  const { items } = picker.props;
+  const index = items.findIndex(item => item.label === optionLabel);
+  fireEvent(picker, 'valueChange', items[index].value, index);
   await userEvent.press(screen.getByTestId('done_button'));
 };

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { loadNextPage } from '../../api/pagination';
 import { OfflineBanner, Screen } from '../../components/common';
 import { useDonations, useDonationSummary } from '../../hooks/useDonations';
 import { useSavedData } from '../../hooks/useOffline';
@@ -36,11 +37,6 @@ export const DonationsScreen = ({ navigation }) => {
   const { isRefreshing, onRefresh } = usePullToRefresh(summaryQuery, listQuery);
   const summary = summaryQuery.data;
 
-  const loadNextPage = () => {
-    if (listQuery.hasNextPage && !listQuery.isFetchingNextPage) {
-      listQuery.fetchNextPage();
-    }
-  };
   const showYear = year => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
     changeFilter({ year });
@@ -77,7 +73,7 @@ export const DonationsScreen = ({ navigation }) => {
         onOpenDonation={openDonation}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(listQuery)}
         onScroll={({ nativeEvent }) =>
           setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
         }
