@@ -1,4 +1,6 @@
-import { addDays, addMonths, isAfter } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { isAfter } from 'date-fns/isAfter';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../src/components/common';
 

@@ -1,4 +1,4 @@
-import { endOfToday } from 'date-fns';
+import { endOfToday } from 'date-fns/endOfToday';
 import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

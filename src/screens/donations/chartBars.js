@@ -1,9 +1,11 @@
-import { format, subMonths, subYears } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
+import { subYears } from 'date-fns/subYears';
+import { formatIsoDate } from '../../utils/dates';
 
 const BAR_COUNT = 12;
 const DECEMBER_INDEX = 11;
 
-const formatIsoMonth = date => format(date, 'yyyy-MM');
+const formatIsoMonth = date => formatIsoDate(date).slice(0, 'YYYY-MM'.length);
 
 /**
  * Returns the months of `year`, or the last 12 without `year`. A month that has not begun shows
