@@ -1,4 +1,4 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Dimensions } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
 import { getUrlPath } from '../../src/utils/urls';
@@ -24,6 +24,9 @@ if (credentials.has('token')) {
   await platform.tokenStore.saveCredentials(Object.fromEntries(credentials));
   window.history.replaceState(null, '', getUrlPath(window.location.href));
 }
+
+// The large-text screenshots set previewFontScale; react-native-web always reports 1.
+Dimensions.get('window').fontScale = window.previewFontScale ?? 1;
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

@@ -1,7 +1,6 @@
 import { writeFile, mkdir } from 'node:fs/promises';
 import { listSeriousViolations } from '../../e2e/helpers/accessibility.mjs';
 import { expect, test as endToEndTest } from '../../e2e/helpers/test.mjs';
-import { DEMO_SUPPORTER } from '../../server/dev/test-logins.js';
 import { lengthenNames, scaleText } from './variants.mjs';
 
 export {
@@ -28,12 +27,6 @@ const test = endToEndTest.extend({
     await provide(page);
     await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
-
-  openDemo: ({ api, openApp }, provide) =>
-    provide(async path => {
-      const profile = await api.sendAs(DEMO_SUPPORTER, 'GET', '/me');
-      await openApp({ token: DEMO_SUPPORTER.token, userId: profile.id }, path);
-    }),
 });
 
 /** Captures until two consecutive frames are equal. A spinner never settles, hence the limit. */

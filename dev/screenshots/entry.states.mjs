@@ -1,3 +1,5 @@
+import { openCardForm } from '../../e2e/helpers/card-form.mjs';
+import { chooseFirstCharity } from '../../e2e/helpers/entry.mjs';
 import { captureState, expect, failRoute } from './capture.mjs';
 
 const openSheet = async (page, buttonName) => {
@@ -28,4 +30,56 @@ captureState('sign-in-failed', async ({ page }) => {
   await openSheet(page, 'Sign in');
   await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
   await expect(page.getByText('Cancel')).toBeHidden();
+});
+
+captureState('signed-out-toast', async ({ page, openApp }) => {
+  await openApp({ token: 'revoked-token', userId: '1' });
+  await expect(page.getByText(/been signed out/)).toBeVisible();
+});
+
+const openCardStep = async ({ page, api, openApp }) => {
+  await openApp(await api.createSupporter({ hasCharity: false }));
+  await chooseFirstCharity(page);
+  await expect(page.getByText('Step 2 of 3')).toBeVisible();
+};
+
+const openLocationStep = async fixtures => {
+  await openCardStep(fixtures);
+  await fixtures.page.getByRole('button', { name: 'Skip for now' }).click();
+};
+
+captureState('onboarding-charity', async ({ page, api, openApp }) => {
+  await openApp(await api.createSupporter({ hasCharity: false }));
+  await page.getByRole('radio').first().click();
+});
+
+captureState('onboarding-card', openCardStep);
+
+captureState('onboarding-card-form', async fixtures => {
+  await openCardStep(fixtures);
+  const form = await openCardForm(fixtures.page);
+  await expect(form.getByLabel('Card number')).toBeVisible();
+});
+
+captureState('onboarding-location', async fixtures => {
+  const { page } = fixtures;
+  await openLocationStep(fixtures);
+  await page.getByLabel('Postal code').fill('10001');
+  await expect(page.getByText(/merchants within/)).toBeVisible();
+});
+
+captureState('onboarding-location-error', async fixtures => {
+  const { page } = fixtures;
+  await openLocationStep(fixtures);
+  await page.getByRole('button', { name: 'Allow location' }).click();
+  await page.getByLabel('Postal code').fill('00000');
+  await expect(page.getByText('Postal code not found')).toBeVisible();
+});
+
+captureState('legal-page', async ({ page, openDemo }) => {
+  await openDemo('/cards/add');
+  await page.getByRole('link', { name: 'Card terms' }).click();
+  await expect(
+    page.frameLocator('iframe').getByRole('heading').first(),
+  ).toBeVisible();
 });

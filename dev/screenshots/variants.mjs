@@ -23,24 +23,32 @@ export function lengthenNames() {
  * size setting does, which react-native-web does not implement.
  */
 export function scaleText(fontScale) {
+  window.previewFontScale = fontScale;
+  // react-native-web drops maxFontSizeMultiplier, so the app's main limits are repeated here.
+  const maxScalesByFontSize = { '44px': 1.3, '28px': 1.5 };
+  const maxTabScale = 1.3;
   const scaledElements = new WeakSet();
-  const scaleNewElements = () => {
-    const measurements = [
-      ...document.querySelectorAll('[dir=auto], [dir=auto] span'),
-    ]
-      .filter(element => !scaledElements.has(element))
-      .map(element => {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-        return { element, fontFamily, fontSize, lineHeight };
-      });
-    for (const { element, fontFamily, fontSize, lineHeight } of measurements) {
-      scaledElements.add(element);
-      if (fontFamily.includes('Inter-')) {
-        element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
-        element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
-      }
-    }
+
+  const measureText = element => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    const maxScale = element.closest('[role=tab]')
+      ? maxTabScale
+      : maxScalesByFontSize[fontSize];
+    const scale = fontFamily.includes('Inter-') ? (maxScale ?? fontScale) : 1;
+    return { element, fontSize, lineHeight, scale };
   };
+
+  const scaleNewElements = () =>
+    [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
+      .filter(element => !scaledElements.has(element))
+      .filter(element => !element.parentElement.matches('[aria-hidden]'))
+      .map(measureText)
+      .forEach(({ element, fontSize, lineHeight, scale }) => {
+        scaledElements.add(element);
+        element.style.fontSize = `calc(${fontSize} * ${scale})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      });
+
   new MutationObserver(scaleNewElements).observe(document, {
     childList: true,
     subtree: true,

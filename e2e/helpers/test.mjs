@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { DEMO_SUPPORTER } from '../../server/dev/test-logins.js';
 import { ApiClient } from './api.mjs';
 
 export { expect };
@@ -19,5 +20,11 @@ export const test = baseTest.extend({
       await page.goto('about:blank');
       await page.goto(`${path}#${new URLSearchParams({ token, userId })}`);
       await page.getByTestId('root-navigator').waitFor();
+    }),
+
+  openDemo: ({ api, openApp }, provide) =>
+    provide(async path => {
+      const profile = await api.sendAs(DEMO_SUPPORTER, 'GET', '/me');
+      await openApp({ token: DEMO_SUPPORTER.token, userId: profile.id }, path);
     }),
 });

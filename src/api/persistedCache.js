@@ -8,6 +8,8 @@ const STORAGE_KEY = 'queryCache';
 const CACHE_VERSION = 1;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_PAGE_COUNT = 4;
+/** The cache is one AsyncStorage row, and Android cannot read a row above 2 MB. */
+const MAX_CHARACTER_COUNT = 900_000;
 
 const hasSearchText = queryKey => queryKey.some(part => part?.query);
 
@@ -25,6 +27,26 @@ const truncatePages = data =>
       }
     : data;
 
+/** Keeps the most recently updated queries that fit in MAX_CHARACTER_COUNT. */
+const serializeCache = ({ clientState, ...metadata }) => {
+  const newestFirst = [...clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let characterCount = 0;
+  for (const query of newestFirst) {
+    const queryLength = JSON.stringify(query).length;
+    if (characterCount + queryLength <= MAX_CHARACTER_COUNT) {
+      queries.push(query);
+      characterCount += queryLength;
+    }
+  }
+  return JSON.stringify({
+    ...metadata,
+    clientState: { ...clientState, queries },
+  });
+};
+
 /**
  * Options for PersistQueryClientProvider. A cache stored for another `userId`
  * is discarded on restore, and nothing is written once `signal` is aborted.
@@ -34,6 +56,7 @@ export const createPersistOptions = ({ userId, signal }) => ({
   maxAge: MAX_AGE_MS,
   persister: createAsyncStoragePersister({
     key: STORAGE_KEY,
+    serialize: serializeCache,
     storage: {
       getItem: key => AsyncStorage.getItem(key),
       removeItem: key => AsyncStorage.removeItem(key),

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Linking, StyleSheet } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { hasSameOrigin } from '../utils/urls';
 
@@ -15,8 +15,10 @@ const openExternalUrl = url => {
 /**
  * A WebView whose top frame stays on the origin of `url`. `onNavigate` receives
  * each URL that it opens there, and `onMessage` each string that a page posts.
+ * `ref` receives `{ canGoBack, goBack }`.
  */
 export const OriginWebView = ({
+  ref,
   url,
   title,
   onNavigate,
@@ -29,19 +31,10 @@ export const OriginWebView = ({
   const webViewRef = useRef(null);
   const [canGoBack, setCanGoBack] = useState(false);
 
-  useEffect(() => {
-    if (!canGoBack) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        webViewRef.current.goBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [canGoBack]);
+  useImperativeHandle(ref, () => ({
+    canGoBack,
+    goBack: () => webViewRef.current.goBack(),
+  }));
 
   const shouldStartLoad = request => {
     // Stripe's fields and a bank's 3-D Secure page are sub-frames on other origins.

@@ -4,5 +4,8 @@ export const getUrlPath = absoluteUrl => {
   return pathname + search;
 };
 
+// React Native's URL class throws on some addresses that a WebView reports, such as about:blank#blocked.
+const getOrigin = url => url.match(/^https?:\/\/[^/?#]+/)?.[0];
+
 export const hasSameOrigin = (url, otherUrl) =>
-  new URL(url).origin === new URL(otherUrl).origin;
+  getOrigin(url) === getOrigin(otherUrl);

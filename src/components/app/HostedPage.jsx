@@ -10,6 +10,7 @@ import { createThemedStyles, useTheme } from '../../theme';
  * the page posts. `onError` is called when the page fails to load or times out.
  */
 export const HostedPage = ({
+  webViewRef,
   path,
   title,
   onNavigate,
@@ -50,6 +51,7 @@ export const HostedPage = ({
   return (
     <View style={[styles.page, style]}>
       <WebView
+        ref={webViewRef}
         url={apiUrl + path}
         title={title}
         onNavigate={url => onNavigate?.(url)}

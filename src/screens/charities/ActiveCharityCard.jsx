@@ -9,7 +9,7 @@ import { formatMoney } from '../../utils/numbers';
 export const ActiveCharityCard = ({ charity }) => {
   const { t } = useTranslation('charities');
   return (
-    <GradientCard ringsCenter={{ bottom: 50, right: 52 }} style={styles.card}>
+    <GradientCard ringsCenter={{ bottom: 44, right: 52 }} style={styles.card}>
       <View style={styles.names}>
         <Text variant="captionStrong" color="onGradient">
           {t('newDonationsGoTo')}
@@ -31,7 +31,7 @@ export const ActiveCharityCard = ({ charity }) => {
               : t('raisedSoFar')}
           </Text>
         </View>
-        <HeartIllustration size={44} />
+        <HeartIllustration size={56} />
       </View>
     </GradientCard>
   );
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxl,
-    paddingRight: spacing.lg,
+    paddingRight: spacing.sm,
   },
   total: { flex: 1 },
 });

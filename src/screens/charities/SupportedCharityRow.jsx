@@ -77,7 +77,6 @@ export const SelectableCharityRow = ({
         <RectButton
           accessible
           role="button"
-          aria-label={t('removal.label', { name: charity.name })}
           onPress={closeAndRemove}
           style={styles.action}
         >
@@ -103,6 +102,7 @@ export const SelectableCharityRow = ({
         accessible
         role="radio"
         aria-checked={isActive}
+        // RectButton is a native component, which does not map aria-checked.
         accessibilityState={{ checked: isActive }}
         underlayColor={colors.onSurface}
         onPress={onSelect}

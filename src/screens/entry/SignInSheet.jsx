@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HostedPage } from '../../components/app/HostedPage';
@@ -48,11 +48,12 @@ const AddressBar = ({ onCancel, onReload }) => {
   );
 };
 
-const SignInAttempt = ({ page, onFailure }) => {
+const SignInAttempt = ({ webViewRef, page, onFailure }) => {
   const { t } = useTranslation('entry');
   const { pagePath, handleNavigation } = useSignIn({ page, onFailure });
   return (
     <HostedPage
+      webViewRef={webViewRef}
       path={pagePath}
       title={t(page)}
       onNavigate={handleNavigation}
@@ -65,11 +66,17 @@ const SignInAttempt = ({ page, onFailure }) => {
 export const SignInSheet = ({ isVisible, page, onFailure, onClose }) => {
   const { t } = useTranslation('entry');
   const [reloadCount, setReloadCount] = useState(0);
+  const webViewRef = useRef(null);
+
+  const goBack = () =>
+    webViewRef.current?.canGoBack ? webViewRef.current.goBack() : onClose();
+
   return (
     <BottomSheet
       isFullHeight
       isVisible={isVisible}
       label={t(page)}
+      onBack={goBack}
       onClose={onClose}
     >
       <AddressBar
@@ -78,7 +85,12 @@ export const SignInSheet = ({ isVisible, page, onFailure, onClose }) => {
       />
       <Divider />
       {isVisible && (
-        <SignInAttempt key={reloadCount} page={page} onFailure={onFailure} />
+        <SignInAttempt
+          key={reloadCount}
+          webViewRef={webViewRef}
+          page={page}
+          onFailure={onFailure}
+        />
       )}
     </BottomSheet>
   );

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import {
-  LogoMark,
-  WELCOME_ASPECT_RATIO,
-  WelcomeIllustration,
-} from '../../assets/illustrations';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { LogoMark, WelcomeIllustration } from '../../assets/illustrations';
 import {
   Button,
   FocusedStatusBar,
@@ -40,7 +36,9 @@ const WelcomeHeader = () => {
         </Text>
       </View>
       <View style={styles.illustration}>
-        <WelcomeIllustration />
+        <View style={StyleSheet.absoluteFill}>
+          <WelcomeIllustration />
+        </View>
       </View>
     </GradientView>
   );
@@ -121,14 +119,14 @@ export const WelcomeScreen = () => {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   scrollContent: { flexGrow: 1 },
-  header: { flexGrow: 1, justifyContent: 'space-between' },
+  header: { flexGrow: 1 },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
   },
-  illustration: { width: '100%', aspectRatio: WELCOME_ASPECT_RATIO },
+  illustration: { flexGrow: 1, minHeight: 160 },
   introduction: {
     gap: spacing.lg,
     padding: spacing.xxl,
