@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import FlashMessage from 'react-native-flash-message';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing, useReducedMotion } from '../../theme';
-import { IconTile, Text } from '../common';
+import { IconTile, Text, Touchable } from '../common';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -12,12 +12,19 @@ const ICONS_BY_TYPE = {
   info: 'information-outline',
 };
 
-const Toast = ({ message: { type, message, description } }) => {
+const Toast = ({ message: { type, message, description, onPress } }) => {
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+
+  const handlePress = () => {
+    hideMessage();
+    onPress?.();
+  };
+
   return (
-    <View
+    <Touchable
       role="alert"
+      onPress={handlePress}
       style={[styles.toast, { marginTop: insets.top + spacing.xxs }]}
     >
       <IconTile icon={ICONS_BY_TYPE[type]} tone={type} size={32} />
@@ -29,7 +36,7 @@ const Toast = ({ message: { type, message, description } }) => {
           </Text>
         ) : null}
       </View>
-    </View>
+    </Touchable>
   );
 };
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RectButton, Swipeable } from 'react-native-gesture-handler';
+import { Swipeable } from 'react-native-gesture-handler';
 import { CharityListItem } from '../../components/charities/CharityListItem';
 import {
   Badge,
@@ -9,11 +9,12 @@ import {
   IconButton,
   RadioIndicator,
   Text,
+  Touchable,
 } from '../../components/common';
-import { createThemedStyles, useTheme } from '../../theme';
+import { createThemedStyles } from '../../theme';
 import { formatMoney } from '../../utils/numbers';
 
-const SupportedCharityItem = ({ charity, isActive, trailing }) => {
+const SupportedCharityItem = ({ charity, isActive, ...listItemProps }) => {
   const { t } = useTranslation('charities');
   return (
     <CharityListItem
@@ -28,7 +29,7 @@ const SupportedCharityItem = ({ charity, isActive, trailing }) => {
           {!charity.active && <Badge label={t('closed')} tone="danger" />}
         </>
       }
-      trailing={trailing}
+      {...listItemProps}
     />
   );
 };
@@ -60,7 +61,6 @@ export const SelectableCharityRow = ({
   onRemove,
 }) => {
   const { t } = useTranslation('charities');
-  const { colors } = useTheme();
   const styles = useStyles();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
@@ -74,9 +74,8 @@ export const SelectableCharityRow = ({
   const renderRemoveAction = () => (
     <View style={styles.actionArea}>
       {isSwiped && (
-        <RectButton
-          accessible
-          role="button"
+        <Touchable
+          aria-label={t('removal.label', { name: charity.name })}
           onPress={closeAndRemove}
           style={styles.action}
         >
@@ -84,7 +83,7 @@ export const SelectableCharityRow = ({
           <Text variant="label" color="onPrimary" maxFontSizeMultiplier={1.5}>
             {t('common:remove')}
           </Text>
-        </RectButton>
+        </Touchable>
       )}
     </View>
   );
@@ -98,21 +97,16 @@ export const SelectableCharityRow = ({
       onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={isSwiped ? styles.swipedRow : styles.row}
     >
-      <RectButton
-        accessible
+      <SupportedCharityItem
+        charity={charity}
+        isActive={isActive}
         role="radio"
         aria-checked={isActive}
-        // RectButton is a native component, which does not map aria-checked.
-        accessibilityState={{ checked: isActive }}
-        underlayColor={colors.onSurface}
+        // The release that ends a swipe must not count as a press.
+        disabled={isSwiped}
         onPress={onSelect}
-      >
-        <SupportedCharityItem
-          charity={charity}
-          isActive={isActive}
-          trailing={<RadioIndicator isChecked={isActive} />}
-        />
-      </RectButton>
+        trailing={<RadioIndicator isChecked={isActive} />}
+      />
     </Swipeable>
   );
 };
