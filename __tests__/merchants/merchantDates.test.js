@@ -1,9 +1,7 @@
 import { buildEventRows } from '../../src/screens/events/eventRows';
 import { getLocalDate } from '../../src/utils/merchantDates';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-01T07:00:00Z') }));
-
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(new Date('2027-01-01T07:00:00Z')));
 
 test.each([
   ['America/New_York', '2027-01-01'],

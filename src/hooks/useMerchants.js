@@ -68,6 +68,8 @@ export const useMerchant = merchantId => {
     queryKey: queryKeys.merchants.detail(merchantId),
     queryFn: async () =>
       fetchMerchant(httpClient, merchantId, await loadLastCoordinates()),
+    // A donation may have changed the contribution since the last visit.
+    staleTime: 0,
   });
   const merchant =
     detailQuery.data ?? findCachedMerchant(queryClient, merchantId);

@@ -9,12 +9,13 @@ export const describeRateChange = (t, { rateBps, effectiveRateBps }) =>
     rate: formatRate(effectiveRateBps),
   });
 
-/** "3% → 5%" */
+/** "3% → 5%", or "5%" when the usual rate is already at the ceiling. */
 export const RateChange = ({ event }) => {
   const { t } = useTranslation('merchants');
   return (
     <Text variant="caption" color="onSurfaceVariant">
-      {t('events.rateFrom', { usualRate: formatRate(event.rateBps) })}
+      {event.effectiveRateBps > event.rateBps &&
+        t('events.rateFrom', { usualRate: formatRate(event.rateBps) })}
       <Text variant="heading" color="textLink">
         {formatRate(event.effectiveRateBps)}
       </Text>

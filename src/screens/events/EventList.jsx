@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { loadNextPage } from '../../api/pagination';
 import {
   Footnote,
   MultiplierBadge,
@@ -20,12 +21,6 @@ export const EventList = ({ eventsQuery, isFollowedOnly, onOpenEvent }) => {
   const insets = useScreenInsets();
   const { isRefreshing, onRefresh } = usePullToRefresh(eventsQuery);
   const hasOrigin = eventsQuery.data.some(event => event.distanceKm !== null);
-
-  const loadNextPage = () => {
-    if (eventsQuery.hasNextPage) {
-      eventsQuery.fetchNextPage({ cancelRefetch: false });
-    }
-  };
 
   return (
     <FlashList
@@ -53,7 +48,7 @@ export const EventList = ({ eventsQuery, isFollowedOnly, onOpenEvent }) => {
           )}
         </View>
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(eventsQuery)}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,5 @@
-import { getDate, parseISO } from 'date-fns';
+import { getDate } from 'date-fns/getDate';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { loadNextPage } from '../../api/pagination';
 import { NextPageFooter } from '../../components/common';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
@@ -11,12 +12,6 @@ export const MerchantList = ({ listQuery, onOpenMerchant }) => {
   const listRef = useRef(null);
   const { isRefreshing, onRefresh } = usePullToRefresh(listQuery);
   useScrollToTop(listRef);
-
-  const loadNextPage = () => {
-    if (listQuery.hasNextPage) {
-      listQuery.fetchNextPage({ cancelRefetch: false });
-    }
-  };
 
   return (
     <FlashList
@@ -28,7 +23,7 @@ export const MerchantList = ({ listQuery, onOpenMerchant }) => {
         <MerchantListItem merchant={item} onOpen={onOpenMerchant} />
       )}
       ListFooterComponent={<NextPageFooter query={listQuery} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(listQuery)}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
       maintainVisibleContentPosition={{ disabled: true }}
