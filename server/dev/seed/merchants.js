@@ -1,32 +1,48 @@
 import kebabCase from 'lodash-es/kebabCase.js';
+import round from 'lodash-es/round.js';
 
-// Each centre is far enough from the shore that every offset below stays on land.
+// Street, lat, lng and merchant count. Each center is far enough inland for its offsets.
 const NEIGHBORHOODS = [
-  ['East 10th Street, East Village', 40.7298, -73.9868],
-  ['Bleecker Street, Greenwich Village', 40.7312, -74.0021],
-  ['West 21st Street, Chelsea', 40.7425, -73.9965],
-  ['Orchard Street, Lower East Side', 40.7192, -73.9897],
-  ['Church Street, Tribeca', 40.7182, -74.0052],
-  ['Lexington Avenue, Murray Hill', 40.7472, -73.9793],
-  ['Grand Street, Williamsburg', 40.7128, -73.9568],
-  ['Manhattan Avenue, Greenpoint', 40.7275, -73.9525],
-  ['Court Street, Cobble Hill', 40.6868, -73.9937],
-  ['Columbus Avenue, Upper West Side', 40.7852, -73.9757],
-  ['Fifth Avenue, Park Slope', 40.6745, -73.9818],
-  ['30th Avenue, Astoria', 40.7657, -73.9192],
-  ['Lenox Avenue, Harlem', 40.8088, -73.9448],
-  ['37th Avenue, Jackson Heights', 40.7497, -73.8852],
-  ['Austin Street, Forest Hills', 40.7205, -73.8448],
+  ['East 10th Street, East Village', 40.7298, -73.9868, 8],
+  ['Bleecker Street, Greenwich Village', 40.7312, -74.0021, 8],
+  ['West 21st Street, Chelsea', 40.7425, -73.9965, 8],
+  ['Orchard Street, Lower East Side', 40.7192, -73.9897, 6],
+  ['Church Street, Tribeca', 40.7182, -74.0052, 4],
+  ['Lexington Avenue, Murray Hill', 40.7472, -73.9793, 4],
+  ['Grand Street, Williamsburg', 40.7128, -73.9568, 6],
+  ['Court Street, Cobble Hill', 40.6868, -73.9937, 3],
+  ['Columbus Avenue, Upper West Side', 40.7852, -73.9757, 1],
+  ['Lenox Avenue, Harlem', 40.8088, -73.9448, 1],
+  ['30th Avenue, Astoria', 40.7657, -73.9192, 1],
+  ['37th Avenue, Jackson Heights', 40.7497, -73.8852, 1],
+  ['Sixth Avenue, Park Slope', 40.6605, -73.9905, 1],
+  ['Knickerbocker Avenue, Bushwick', 40.6975, -73.915, 1],
+  ['Nostrand Avenue, Crown Heights', 40.67, -73.949, 1],
+  ['Metropolitan Avenue, Middle Village', 40.7125, -73.882, 1],
+  ['Greenpoint Avenue, Sunnyside', 40.739, -73.924, 1],
+  ['Austin Street, Forest Hills', 40.7205, -73.8448, 4],
 ];
 
 const COORDINATE_OFFSETS = [
   [0.0008, -0.0011],
-  [-0.0016, 0.0009],
-  [0.0019, 0.0017],
-  [-0.0011, -0.0021],
+  [-0.0026, 0.0015],
+  [0.0029, 0.0027],
+  [-0.0018, -0.0036],
+  [-0.0002, 0.0046],
+  [0.0038, -0.0026],
+  [-0.0045, -0.0018],
+  [0.0012, -0.0052],
 ];
 
-// Invented businesses, four for each neighborhood: name, category, rateBps.
+const LOCATIONS = NEIGHBORHOODS.flatMap(([street, lat, lng, merchantCount]) =>
+  COORDINATE_OFFSETS.slice(0, merchantCount).map(([latOffset, lngOffset]) => ({
+    street,
+    lat: round(lat + latOffset, 4),
+    lng: round(lng + lngOffset, 4),
+  })),
+);
+
+// Invented businesses: name, category, rateBps.
 const MERCHANTS = [
   ['Rye & Wren Bakery', 'food', 300],
   ['Paper Heron Books', 'retail', 250],
@@ -92,17 +108,15 @@ const MERCHANTS = [
 
 export const DEMO_MERCHANTS = MERCHANTS.map(
   ([name, category, rateBps], index) => {
-    const groupSize = COORDINATE_OFFSETS.length;
-    const [street, lat, lng] = NEIGHBORHOODS[Math.floor(index / groupSize)];
-    const [latOffset, lngOffset] = COORDINATE_OFFSETS[index % groupSize];
+    const { street, lat, lng } = LOCATIONS[index];
     return {
       externalId: `demo-merchant-${index + 1}`,
       name,
       category,
       rateBps,
       address: `${((index * 37) % 200) + 114} ${street}`,
-      lat: lat + latOffset,
-      lng: lng + lngOffset,
+      lat,
+      lng,
       contactEmail: `accounts@${kebabCase(name)}.example`,
     };
   },
