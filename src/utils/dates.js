@@ -1,4 +1,5 @@
-import { formatISO, intlFormat } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { intlFormat } from 'date-fns/intlFormat';
 import { createFormatter, getDeviceLocale } from './locale';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;

@@ -6,7 +6,6 @@ import {
   Modal,
   PanResponder,
   Pressable,
-  ScrollView,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +15,7 @@ import {
   spacing,
   useTimingValue,
 } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 
 const ENTRY_TRANSLATION = 240;
 const DISMISS_DISTANCE = 80;
@@ -72,24 +72,21 @@ const SheetPanel = ({ isFullHeight, onClose, children }) => {
       {isFullHeight ? (
         children
       ) : (
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView bounces={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       )}
     </Animated.View>
   );
 };
 
-/** `onClose` runs for the scrim, a downward drag and Android's back button. */
+/** `onClose` runs for the scrim and a downward drag, and `onBack` for Android's back button. */
 export const BottomSheet = ({
   isVisible,
   label,
   isFullHeight = false,
   onClose,
+  onBack = onClose,
   children,
 }) => {
   const styles = useStyles();
@@ -103,7 +100,7 @@ export const BottomSheet = ({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={onBack}
     >
       <KeyboardAvoidingView
         behavior="padding"

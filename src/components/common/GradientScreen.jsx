@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { Animated, RefreshControl, View } from 'react-native';
 import { createThemedStyles, useTheme } from '../../theme';
 import { GradientView } from './GradientView';
@@ -21,6 +22,8 @@ export const GradientScreen = ({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useScreenInsets();
+  const scrollViewRef = useRef(null);
+  useScrollToTop(scrollViewRef);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const backdropOpacity = scrollOffset.interpolate({
     inputRange: [0, BACKDROP_FADE_DISTANCE],
@@ -32,6 +35,7 @@ export const GradientScreen = ({
     <View testID={testID} style={styles.screen}>
       <FocusedStatusBar isOnGradient />
       <Animated.ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={Animated.event(

@@ -1,29 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 import { Text } from './Text';
 
-const MAX_ROW_FONT_SCALE = 1.3;
-
-/** `metrics` is a list of `{ label, value }`. With large text the cells stack, so no figure is cut. */
+/** `metrics` is a list of `{ label, value }`. Cells that do not fit wrap, so no figure is truncated. */
 export const MetricGroup = ({ metrics, style }) => {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   return (
-    <View style={[styles.group, isStacked ? styles.column : styles.row, style]}>
-      {metrics.map(({ label, value }, index) => (
-        <View
-          key={label}
-          accessible
-          style={[
-            styles.cell,
-            !isStacked && styles.rowCell,
-            !isStacked && index > 0 && styles.divided,
-          ]}
-        >
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {value}
-          </Text>
-          <Text variant="caption" color="onSurfaceVariant" align="center">
+    <View style={[styles.group, style]}>
+      {metrics.map(({ label, value }) => (
+        <View key={label} accessible style={styles.cell}>
+          <Text variant="heading">{value}</Text>
+          <Text variant="caption" color="onSurfaceVariant">
             {label}
           </Text>
         </View>
@@ -33,14 +20,22 @@ export const MetricGroup = ({ metrics, style }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  group: { paddingVertical: spacing.md },
-  row: { flexDirection: 'row' },
-  column: { gap: spacing.md },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    overflow: 'hidden',
+    paddingVertical: spacing.md,
+  },
   cell: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xxxs,
-    paddingHorizontal: spacing.xxxs,
+    minWidth: '33.3%',
+    paddingHorizontal: spacing.xxs,
+    // The group clips the border of the first cell in each row.
+    marginLeft: -1,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
   },
-  rowCell: { flex: 1 },
-  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

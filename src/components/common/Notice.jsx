@@ -60,6 +60,12 @@ export const Footnote = ({
   </View>
 );
 
+export const OfflineFootnote = ({ message }) => (
+  <Footnote icon="cloud-off-outline" isCentered>
+    {message}
+  </Footnote>
+);
+
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',

@@ -4,12 +4,12 @@ import { useContext } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
   StatusBar,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing, useTheme } from '../../theme';
+import { FormScrollView } from './FormScrollView';
 
 /** Inside the tabs `bottom` is 0, because the tab bar already covers the home indicator. */
 export const useScreenInsets = () => {
@@ -67,9 +67,8 @@ export const Screen = ({
       {header}
       {banner}
       {isScrollable ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,
             !footer && bottomPadding,
@@ -86,7 +85,7 @@ export const Screen = ({
           }
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}

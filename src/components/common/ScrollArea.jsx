@@ -4,6 +4,7 @@ import { spacing } from '../../theme';
 /** Holds what a list screen shows in place of its list. */
 export const ScrollArea = ({ children }) => (
   <ScrollView
+    tabIndex={0}
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.content}
   >

@@ -24,7 +24,7 @@ export {
   NavigationHeader,
 } from './NavigationHeader';
 export { NextPageFooter } from './NextPageFooter';
-export { Footnote, Notice } from './Notice';
+export { Footnote, Notice, OfflineFootnote } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PickerChip, PickerField } from './Picker';
 export { ProgressBar } from './ProgressBar';
@@ -41,3 +41,4 @@ export { SearchField, TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
+export { useKeyboardShowListener } from './useKeyboardShowListener';

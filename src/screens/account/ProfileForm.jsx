@@ -10,6 +10,7 @@ import {
   DiscardChangesSheet,
   Footnote,
   Notice,
+  OfflineFootnote,
   Screen,
   Text,
   TextField,
@@ -83,11 +84,7 @@ export const ProfileForm = ({ header, profile }) => {
           {formState.errors.root && (
             <Notice tone="danger" message={formState.errors.root.message} />
           )}
-          {isWriteDisabled && (
-            <Footnote icon="cloud-off-outline" isCentered>
-              {disabledMessage}
-            </Footnote>
-          )}
+          {isWriteDisabled && <OfflineFootnote message={disabledMessage} />}
           <Button
             label={t('common:save')}
             isLoading={updateMutation.isPending}
@@ -98,7 +95,11 @@ export const ProfileForm = ({ header, profile }) => {
       }
     >
       <View style={styles.identity}>
-        <Avatar name={nameController.field.value} tone="primary" size={72} />
+        <Avatar
+          name={nameController.field.value.trim() || profile.displayName}
+          tone="primary"
+          size={72}
+        />
         <Text
           variant="caption"
           color="onSurfaceVariant"

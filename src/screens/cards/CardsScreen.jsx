@@ -4,9 +4,9 @@ import {
   Button,
   EmptyState,
   ErrorState,
-  Footnote,
   NavigationHeader,
   OfflineBanner,
+  OfflineFootnote,
   Screen,
 } from '../../components/common';
 import { useCards } from '../../hooks/useCards';
@@ -35,11 +35,7 @@ export const CardsScreen = ({ navigation }) => {
       footer={
         cards && (
           <>
-            {isWriteDisabled && (
-              <Footnote icon="cloud-off-outline" isCentered>
-                {disabledMessage}
-              </Footnote>
-            )}
+            {isWriteDisabled && <OfflineFootnote message={disabledMessage} />}
             <Button
               {...buttonProps}
               disabled={isWriteDisabled}

@@ -7,8 +7,8 @@ import {
   Button,
   Card,
   Checkbox,
-  Footnote,
   Notice,
+  OfflineFootnote,
   TextLink,
 } from '../../components/common';
 import { useWriteGuard } from '../../hooks/useOffline';
@@ -43,11 +43,7 @@ export const ConsentStep = ({ notice, isLoading, onConsent }) => {
             style={styles.termsLink}
           />
         </Card>
-        {isWriteDisabled && (
-          <Footnote icon="cloud-off-outline" isCentered>
-            {disabledMessage}
-          </Footnote>
-        )}
+        {isWriteDisabled && <OfflineFootnote message={disabledMessage} />}
         <Button
           label={t('consent.continue')}
           isLoading={isLoading}

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
+import { HeartIllustration } from '../../assets/illustrations';
 import { Celebration, Text, useAnnouncement } from '../../components/common';
 import { durations, radii, spacing, useTimingValue } from '../../theme';
 import { PaymentCardPreview } from './PaymentCardPreview';
@@ -27,6 +28,9 @@ export const FirstCardStep = ({ card, onFinish }) => {
         <Celebration radius={210} />
         <Animated.View style={{ transform: [{ scale }, { rotate: '-4deg' }] }}>
           <PaymentCardPreview card={card} style={styles.preview} />
+          <View style={styles.heart}>
+            <HeartIllustration size={120} />
+          </View>
         </Animated.View>
       </View>
       <Text role="heading" variant="headline" align="center">
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
   },
   previewArea: { marginVertical: spacing.xxxl },
   preview: { width: 272, minHeight: 168, borderRadius: radii.card },
+  heart: { position: 'absolute', top: -64, right: -52 },
   message: { maxWidth: 300 },
 });

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmationSheet } from '../../components/common';
+import { Card, ConfirmationSheet } from '../../components/common';
 import { useRemoveCard } from '../../hooks/useCards';
 import { showSuccessToast } from '../../utils/toast';
+import { PaymentCardPreview } from './PaymentCardPreview';
 
 export const RemoveCardSheet = ({ card, isVisible, onClose }) => {
   const { t } = useTranslation('cards');
   const removeCard = useRemoveCard();
-  const cardName = t('common:cardLabel', {
-    brand: card.brand,
-    last4: card.last4,
-  });
 
   const closeSheet = () => {
     removeCard.reset();
@@ -27,7 +24,7 @@ export const RemoveCardSheet = ({ card, isVisible, onClose }) => {
     <ConfirmationSheet
       isVisible={isVisible}
       icon="credit-card-off-outline"
-      title={t('remove.title', { cardName })}
+      title={t('remove.title')}
       message={t('remove.message')}
       confirmLabel={t('remove.confirm')}
       cancelLabel={t('remove.cancel')}
@@ -35,6 +32,10 @@ export const RemoveCardSheet = ({ card, isVisible, onClose }) => {
       error={removeCard.error?.message}
       onConfirm={confirmRemoval}
       onClose={closeSheet}
-    />
+    >
+      <Card isPadded={false}>
+        <PaymentCardPreview card={card} />
+      </Card>
+    </ConfirmationSheet>
   );
 };
