@@ -40,6 +40,7 @@ function createBundle(platform, bundlePath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${bundlePath}.assets`,
   ]);
   return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
 }

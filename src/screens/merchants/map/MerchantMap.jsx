@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlatform } from '../../../context/PlatformContext';
 import { createThemedStyles, useTheme } from '../../../theme';
-import { fitCamera, MAX_ZOOM, MIN_ZOOM } from './camera';
+import { getClusterCamera, MAX_ZOOM, MIN_ZOOM } from './camera';
 import {
   createClusterIndex,
   listClusterMerchants,
@@ -57,9 +57,8 @@ const InteractiveMap = ({
       selectMerchants(item, members);
       return;
     }
-    const { center, zoom } = fitCamera(members, size);
     setSelection(NO_SELECTION);
-    moveCamera({ center, zoom: Math.max(zoom, expansionZoom) });
+    moveCamera(getClusterCamera({ members, expansionZoom, size }));
   };
 
   const createMarker = item => {

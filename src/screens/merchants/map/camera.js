@@ -4,7 +4,7 @@ export const MIN_ZOOM = MIN_TILE_ZOOM;
 export const MAX_ZOOM = 16;
 
 /** The base map has too little detail to orient by beyond this zoom. */
-const MAX_OVERVIEW_ZOOM = 13;
+const MAX_OVERVIEW_ZOOM = 12.9;
 /** The width of the world at zoom 0, in points. */
 const WORLD_SIZE = 512;
 /** Room on each side for half of the widest marker. */
@@ -54,4 +54,16 @@ export const getOverviewCamera = ({ merchants, origin, radiusKm, size }) => {
       ? [...merchants, origin].filter(Boolean)
       : getRadiusCorners(origin, radiusKm);
   return fitCamera(points, size, MAX_OVERVIEW_ZOOM);
+};
+
+/**
+ * Frames the `members` of a cluster that splits at `expansionZoom`. Markers are
+ * closest together at an integer zoom, so the camera goes at least half a level further.
+ */
+export const getClusterCamera = ({ members, expansionZoom, size }) => {
+  const { center, zoom } = fitCamera(members, size);
+  return {
+    center,
+    zoom: Math.min(Math.max(zoom, expansionZoom + 0.5), MAX_ZOOM),
+  };
 };
