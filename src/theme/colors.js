@@ -11,6 +11,7 @@ const sharedColors = {
   gradientRing: 'rgba(255, 255, 255, 0.05)',
   chartBar: '#5CD3E4',
   chartBarSelected: '#FFFFFF',
+  onBanner: '#FFFFFF',
   scrim: 'rgba(6, 20, 31, 0.63)',
   transparent: 'transparent',
 };
@@ -45,6 +46,7 @@ export const lightColors = {
   illustrationBackdrop: '#D5EFF4',
   illustrationOutline: '#0A3D62',
   skeleton: '#E1E6EB',
+  banner: '#0F1F2E',
   mapLand: '#EAEEF0',
   mapRural: '#DDEBDF',
   mapRoadCasing: '#D0D8DE',
@@ -84,6 +86,7 @@ export const darkColors = {
   illustrationBackdrop: '#103A47',
   illustrationOutline: '#15AABF',
   skeleton: '#203242',
+  banner: '#263949',
   mapLand: '#101C27',
   mapRural: '#112521',
   mapRoadCasing: '#0A141D',

@@ -5,4 +5,5 @@ export { easeOut, useReducedMotion, useTimingValue } from './motion';
 export { darkTheme, lightTheme } from './themes';
 export { categoryAppearances, statusAppearances, tones } from './tones';
 export { fonts, typography } from './typography';
+export { useHasLargeText } from './useHasLargeText';
 export { createThemedStyles, useTheme } from './useTheme';

@@ -30,7 +30,13 @@ export const NavigationHeader = ({
       {hasBackButton && <BackButton onPress={onBack} />}
     </View>
     <View style={styles.titles}>
-      <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </Text>
       {subtitle ? (
@@ -68,6 +74,7 @@ const styles = StyleSheet.create({
   },
   largeHeader: {
     flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.xxs,
   },

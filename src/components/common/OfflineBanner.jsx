@@ -17,13 +17,13 @@ export const OfflineBanner = ({ updatedAt }) => {
   useAnnouncement(t('savedData'));
   return (
     <View accessible role="status" style={styles.banner}>
-      <Icon name="cloud-off-outline" size={18} color="surface" />
+      <Icon name="cloud-off-outline" size={18} color="onBanner" />
       <View style={styles.text}>
-        <Text variant="captionStrong" color="surface">
+        <Text variant="captionStrong" color="onBanner">
           {t('savedData')}
         </Text>
         {updatedAt ? (
-          <Text variant="caption" color="surface">
+          <Text variant="caption" color="onBanner">
             {t('updatedAt', { time: formatUpdateTime(updatedAt) })}
           </Text>
         ) : null}
@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     marginVertical: spacing.xxs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    backgroundColor: colors.onSurface,
+    backgroundColor: colors.banner,
   },
   text: {
     flex: 1,

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
   },
   previewArea: { marginVertical: spacing.xxxl },
   preview: { width: 272, minHeight: 168, borderRadius: radii.card },
-  heart: { position: 'absolute', top: -64, right: -52 },
+  heart: { position: 'absolute', top: -72, alignSelf: 'center' },
   message: { maxWidth: 300 },
 });
