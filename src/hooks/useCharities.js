@@ -77,8 +77,8 @@ export const useActivateCharity = () => useCharityMutation(activateCharity);
 export const useChooseFirstCharity = () =>
   useCharityMutation(async (httpClient, { charityId, previousCharityId }) => {
     await addCharity(httpClient, charityId);
+    await activateCharity(httpClient, charityId);
     if (previousCharityId && previousCharityId !== charityId) {
-      await activateCharity(httpClient, charityId);
       await removeCharity(httpClient, previousCharityId);
     }
   });

@@ -5,7 +5,6 @@ import { CharityListItem } from '../../components/charities/CharityListItem';
 import { Button, RadioIndicator, Screen, Text } from '../../components/common';
 import { useChooseFirstCharity } from '../../hooks/useCharities';
 import { useWriteGuard } from '../../hooks/useOffline';
-import { useProfile } from '../../hooks/useProfile';
 import { createThemedStyles } from '../../theme';
 import { showErrorToast } from '../../utils/toast';
 import { CharitySearchList } from '../charities/CharitySearchList';
@@ -29,7 +28,7 @@ const CharityOption = ({ charity, isSelected, onPress }) => {
 export const CharityStepScreen = ({ navigation }) => {
   const { t } = useTranslation('entry');
   const [selectedCharity, setSelectedCharity] = useState(null);
-  const { data: profile } = useProfile();
+  const [savedCharityId, setSavedCharityId] = useState(null);
   const choice = useChooseFirstCharity();
   const { guardWrite } = useWriteGuard();
 
@@ -42,10 +41,13 @@ export const CharityStepScreen = ({ navigation }) => {
     choice.mutate(
       {
         charityId: selectedCharity.id,
-        previousCharityId: profile.activeCharityId,
+        previousCharityId: savedCharityId,
       },
       {
-        onSuccess: () => navigation.navigate('OnboardingCard'),
+        onSuccess: (_result, { charityId }) => {
+          setSavedCharityId(charityId);
+          navigation.navigate('OnboardingCard');
+        },
         onError: error => showErrorToast(error.message),
       },
     );
