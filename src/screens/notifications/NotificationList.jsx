@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ListGroupRow,
-  Notice,
+  NextPageFooter,
   SectionHeader,
-  SkeletonList,
   useScreenInsets,
 } from '../../components/common';
 import { NotificationListItem } from '../../components/notifications/NotificationListItem';
@@ -50,23 +49,6 @@ const useMarkAllAction = query => {
       }),
     ),
   };
-};
-
-const NextPageStatus = ({ query }) => {
-  const { t } = useTranslation('notifications');
-  if (query.isFetchingNextPage) {
-    return <SkeletonList rowCount={1} />;
-  }
-  return query.isFetchNextPageError ? (
-    <Notice
-      tone="danger"
-      message={t('inbox.nextPageError')}
-      action={{
-        label: t('common:tryAgain'),
-        onPress: () => query.fetchNextPage(),
-      }}
-    />
-  ) : null;
 };
 
 export const NotificationList = ({ query, header }) => {
@@ -122,7 +104,7 @@ export const NotificationList = ({ query, header }) => {
       refreshing={isRefreshing}
       onRefresh={onRefresh}
       ListHeaderComponent={header}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={<NextPageFooter query={query} />}
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { VerificationPrompt } from '../../components/account/VerificationPrompt';
 import {
   ErrorState,
   Footnote,
@@ -77,7 +78,10 @@ const PreferenceSections = ({ prefsQuery }) => {
           />
         </ListGroup>
       </Section>
-      {profile && (
+      {profile?.isEmailVerified === false && (
+        <VerificationPrompt email={profile.email} />
+      )}
+      {profile?.isEmailVerified && (
         <Footnote icon="email-outline">
           {t('settings.emailAddress', { email: profile.email })}
         </Footnote>
