@@ -1,3 +1,5 @@
+import { createCardNumber } from '../../e2e/helpers/api.mjs';
+import { submitCardForm } from '../../e2e/helpers/card-form.mjs';
 import {
   captureState,
   editResponse,
@@ -126,3 +128,22 @@ captureState(
     await expect(page.getByText('Open system settings')).toBeVisible();
   },
 );
+
+captureState('push-prompt', async ({ page, api, openApp }) => {
+  const supporter = await api.createSupporter();
+  await api.linkCard(supporter);
+  await openApp(supporter, '/cards/add?push=undetermined');
+  await submitCardForm(page, createCardNumber());
+  await expect(page.getByText('Turn on notifications')).toBeVisible();
+});
+
+captureState('push-banner', async ({ page, api, openApp }) => {
+  const supporter = await api.createSupporter();
+  const card = await api.linkCard(supporter);
+  await Promise.all([
+    page.waitForResponse(/\/notifications\/stream/),
+    openApp(supporter),
+  ]);
+  await api.feedPurchase({ card, merchant: await api.createMerchant() });
+  await expect(page.getByTestId('year-total')).toContainText(/1[.,]20/);
+});

@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { queryKeys } from '../api/queryKeys';
 import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
 import { fetchReminders } from '../services/notifications';
@@ -11,7 +12,7 @@ export const useDoubleDayReminders = () => {
   const queryClient = useQueryClient();
 
   const { refetch } = useQuery({
-    queryKey: ['reminders'],
+    queryKey: queryKeys.reminders,
     queryFn: async ({ signal }) => {
       const reminders = await fetchReminders(httpClient);
       // A newer fetch aborts this one, whose list may be out of date.

@@ -29,7 +29,7 @@ export const usePushConnection = () => {
 
   // A query and not a mutation, because its retries stop at sign-out.
   const { isSuccess: isRegistered } = useQuery({
-    queryKey: ['pushRegistration'],
+    queryKey: queryKeys.pushRegistration,
     queryFn: async () => {
       await push.initializeCursor({ httpClient, userId });
       return updatePrefs(httpClient, { pushToken: await push.getToken() });
