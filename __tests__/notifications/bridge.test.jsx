@@ -76,6 +76,17 @@ test('cancels scheduled double days on opt-out', async () => {
   await waitFor(() => expect(push.notifier.scheduledAlerts.size).toBe(0));
 });
 
+test('cancels a scheduled double day on unfollow', async () => {
+  const { server, push } = await renderConnectedApp('merchants/2');
+  server.state.reminders = [];
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: /Following|Unfollow/ }),
+  );
+
+  await waitFor(() => expect(push.notifier.scheduledAlerts.size).toBe(0));
+});
+
 test('signs out and cancels scheduled double days when the stream gets a 401', async () => {
   const { server, push } = await renderConnectedApp();
   server.overrideRoute('GET /me', () => [

@@ -44,17 +44,17 @@ test.each([
   ],
   [
     { type: 'card_expiring', cardLast4: '4242', date: '2025-11-30' },
-    'Your card ending in 4242 stops earning after Nov 30. Link its replacement to keep giving.',
+    'Your card ending in 4242 stops earning after Nov 30. Link its replacement.',
     '/cards',
   ],
   [
     { type: 'card_expired', cardLast4: '4242', date: '2025-11-30' },
-    'Your card ending in 4242 no longer earns donations. Link its replacement to keep giving.',
+    'Your card ending in 4242 no longer earns donations. Link its replacement.',
     '/cards',
   ],
   [
     { type: 'charity_closed' },
-    'Food Bank is no longer on Nearkind. Pick where your next donations go.',
+    'Food Bank is no longer on Nearkind. Pick a new active charity.',
     '/charities',
   ],
   [

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 import { Platform } from 'react-native';
@@ -82,6 +83,17 @@ test('finishes the task when the server is unreachable', async () => {
   await runHeadlessTask({ taskId: 'task' });
 
   expect(BackgroundFetch.finish.mock.calls).toEqual([['task']]);
+});
+
+test('cancels scheduled notifications when the session has been revoked', async () => {
+  const { server, runHeadlessTask } = await startPushService();
+  server.overrideRoute('GET /notifications', () => [401]);
+
+  await runHeadlessTask({ taskId: 'task' });
+
+  await waitFor(() =>
+    expect(notifyKit.cancelAllNotifications).toHaveBeenCalledTimes(1),
+  );
 });
 
 test('schedules a double day with an inexact alarm', async () => {

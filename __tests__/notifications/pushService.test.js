@@ -40,8 +40,6 @@ const streamNotification = async (push, notification) => {
   return listener.mock.lastCall[0];
 };
 
-afterEach(() => jest.useRealTimers());
-
 test('shows each notification after sign-in once, oldest first', async () => {
   const phone = await createPhone({
     state: { notifications: [buildNotification()] },
@@ -111,10 +109,7 @@ test('cancels a double day that the server no longer lists', async () => {
 
 test('does not repeat a double day that the phone has shown', async () => {
   const phone = await createPhone();
-  jest.useFakeTimers({
-    now: new Date('2099-11-21T12:10:00Z'),
-    advanceTimers: true,
-  });
+  jest.setSystemTime(new Date('2099-11-21T12:10:00Z'));
   await phone.pollServer();
   phone.addNotification(DOUBLE_DAY);
 

@@ -34,9 +34,6 @@ const sendResponse = (request, fields) =>
     ...fields,
   }).onreadystatechange();
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('sends the token in a header', () => {
   const { requests } = openStream();
 

@@ -22,7 +22,11 @@ export const createPushService = ({ apiUrl, tokenStore }) => {
     const credentials = await tokenStore.readCredentials();
     if (credentials) {
       const { token, userId } = credentials;
-      const httpClient = createHttpClient({ apiUrl, token });
+      const httpClient = createHttpClient({
+        apiUrl,
+        token,
+        onUnauthorized: pushService.clear,
+      });
       await pushService.pollServer({ httpClient, userId });
     }
   });

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { loadNextPage } from '../../api/pagination';
 import {
   ListGroupRow,
   NextPageFooter,
@@ -16,7 +17,7 @@ import {
 import { useWriteGuard } from '../../hooks/useOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useOpenNotification } from '../../hooks/usePushMessages';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { showErrorToast } from '../../utils/toast';
 
 const buildSectionRows = (title, notifications) =>
@@ -86,12 +87,6 @@ export const NotificationList = ({ query, header }) => {
       />
     );
 
-  const loadNextPage = () => {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  };
-
   return (
     <FlashList
       data={rows}
@@ -100,7 +95,7 @@ export const NotificationList = ({ query, header }) => {
       getItemType={row => (row.notification ? 'notification' : 'header')}
       // The default would keep a new notification above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
       ListHeaderComponent={header}
@@ -116,6 +111,6 @@ export const NotificationList = ({ query, header }) => {
 
 const styles = StyleSheet.create({
   // Contains the action's touch target, which a neighboring cell would otherwise cover.
-  sectionHeader: { minHeight: 48 },
+  sectionHeader: { minHeight: sizes.touchTarget },
   footer: { paddingVertical: spacing.md },
 });
