@@ -77,7 +77,7 @@ test('cancels scheduled double days on opt-out', async () => {
 });
 
 test('cancels a scheduled double day on unfollow', async () => {
-  const { server, push } = await renderConnectedApp('merchants/2');
+  const { server, push } = await renderConnectedApp('merchants/3');
   server.state.reminders = [];
 
   await userEvent.press(

@@ -44,7 +44,7 @@ test.each([
   ],
   [
     { type: 'card_expiring', cardLast4: '4242', date: '2025-11-30' },
-    'Your card ending in 4242 stops earning after Nov 30. Link its replacement.',
+    'Your card ending in 4242 stops earning after Nov 30, so link its replacement.',
     '/cards',
   ],
   [
