@@ -81,7 +81,7 @@ test('cancels a scheduled double day on unfollow', async () => {
   server.state.reminders = [];
 
   await userEvent.press(
-    await screen.findByRole('button', { name: /Following|Unfollow/ }),
+    await screen.findByRole('button', { name: 'Unfollow' }),
   );
 
   await waitFor(() => expect(push.notifier.scheduledAlerts.size).toBe(0));
