@@ -20,7 +20,9 @@ CREATE TABLE settlements (
 -- The primary key keeps an entry from being billed twice.
 CREATE TABLE settlement_entries (
   entry_id bigint PRIMARY KEY REFERENCES ledger_entries,
-  settlement_id bigint NOT NULL REFERENCES settlements
+  -- No foreign key: settlements are never deleted, and a check planned while that table was small
+  -- scans it for every entry.
+  settlement_id bigint NOT NULL
 );
 
 CREATE INDEX settlement_entries_settlement ON settlement_entries (settlement_id);
@@ -52,5 +54,7 @@ $$;
 
 CREATE TRIGGER protect_issued_row BEFORE UPDATE OR DELETE ON settlements
   FOR EACH ROW EXECUTE FUNCTION protect_issued_row();
+CREATE TRIGGER append_only BEFORE TRUNCATE ON settlements
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON settlement_entries
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();

@@ -1,3 +1,4 @@
+import mapValues from 'lodash-es/mapValues.js';
 import { queryRow, queryRows } from '../../lib/database.js';
 import { buildPage, decodeCursor } from '../../lib/pagination.js';
 import { PAYMENT_STATUS_SQL } from '../settlements/sql.js';
@@ -78,21 +79,25 @@ export async function listBalances(db, side, { partyId, cursor, limit }) {
   const [afterId = 0] = decodeCursor(cursor);
   const parties = await queryRows(
     db,
-    `SELECT id FROM (${side.partiesSql}) AS parties
+    `SELECT id, name FROM (${side.partiesSql}) AS parties
      WHERE id > $1 AND ($2::bigint IS NULL OR id = $2)
      ORDER BY id LIMIT $3`,
     [afterId, partyId, limit + 1],
   );
-  const rows = await queryRows(
+  const balances = await queryRows(
     db,
-    `SELECT id, id AS ${side.partyName}_id, name AS ${side.partyName}_name,
-       ${buildFigureColumns(side)}
-     FROM (${side.partiesSql}) AS parties
-     JOIN (${side.amountsSql}) AS amounts (party_id, account, cents) ON party_id = id
-     WHERE id = ANY($1) AND party_id = ANY($1)
-     GROUP BY id, name ORDER BY id`,
+    `SELECT party_id, ${buildFigureColumns(side)}
+     FROM (${side.amountsSql}) AS amounts (party_id, account, cents)
+     WHERE party_id = ANY($1) GROUP BY party_id`,
     [parties.map(party => party.id)],
   );
+  const rows = parties.map(({ id, name }) => ({
+    id,
+    [`${side.partyName}Id`]: id,
+    [`${side.partyName}Name`]: name,
+    ...mapValues(side.figures, () => 0),
+    ...balances.find(balance => balance.partyId === id),
+  }));
   return buildPage(rows, limit);
 }
 

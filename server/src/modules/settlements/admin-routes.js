@@ -1,4 +1,5 @@
 import { Type } from '@sinclair/typebox';
+import sumBy from 'lodash-es/sumBy.js';
 import { ConflictError } from '../../lib/errors.js';
 import { definePage, pageQueryProperties } from '../../lib/pagination.js';
 import {
@@ -68,7 +69,7 @@ export default async function registerSettlementRoutes(app) {
       }
       reply.code(201);
       return {
-        totalCents: settlements.reduce((sum, row) => sum + row.totalCents, 0),
+        totalCents: sumBy(settlements, 'totalCents'),
         settlements,
       };
     },

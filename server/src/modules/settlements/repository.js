@@ -72,11 +72,11 @@ export async function markSettlementPaid(client, params) {
   return rowCount === 1;
 }
 
-/** Returns the donations whose first entry is in a paid one of `settlementIds`. */
-export async function findCollectedDonationIds(db, settlementIds) {
+/** Returns the donations whose first entry is in one of `settlementIds`. */
+export async function findBilledDonationIds(db, settlementIds) {
   const rows = await queryRows(
     db,
-    'SELECT donation_id FROM donation_progress WHERE settlement_id = ANY($1) AND is_collected',
+    'SELECT donation_id FROM donation_progress WHERE settlement_id = ANY($1)',
     [settlementIds],
   );
   return rows.map(row => row.donationId);

@@ -6,7 +6,7 @@ import { changeDonationStatus } from '../ledger/service.js';
 import { notifyDonationsConfirmed } from '../notifications/service.js';
 import { enqueueStatementEmails } from '../statements/service.js';
 import {
-  findCollectedDonationIds,
+  findBilledDonationIds,
   findMerchantIdsDue,
   findSettlements,
   getSettlement,
@@ -78,13 +78,17 @@ async function issueSettlements(client, { merchantIds, clock }) {
   const now = clock.now();
   const settlementIds = await insertSettlements(client, { merchantIds, now });
   await enqueueStatementEmails(client, 'settlement', settlementIds);
-  await confirmDonations(client, { settlementIds, now });
-  return findSettlements(client, settlementIds);
+  const settlements = await findSettlements(client, settlementIds);
+  const paidIds = settlements.filter(row => row.paidAt).map(row => row.id);
+  if (paidIds.length > 0) {
+    await confirmDonations(client, { settlementIds: paidIds, now });
+  }
+  return settlements;
 }
 
 async function confirmDonations(client, { settlementIds, now }) {
   const donationIds = await changeDonationStatus(client, {
-    donationIds: await findCollectedDonationIds(client, settlementIds),
+    donationIds: await findBilledDonationIds(client, settlementIds),
     status: 'confirmed',
     now,
   });

@@ -1,3 +1,4 @@
+import partition from 'lodash-es/partition.js';
 import { formatValue } from '../../../lib/errors.js';
 
 /** 01-2345678 and 012345678 are the same tax id. */
@@ -16,10 +17,10 @@ export function matchCharities(records, storedCharities) {
   const result = { inserts: [], updates: [], errors: [] };
 
   // A row without an externalId can match only by taxId, so it chooses first.
-  const orderedRecords = [
-    ...records.filter(({ fields }) => !fields.externalId),
-    ...records.filter(({ fields }) => fields.externalId),
-  ];
+  const orderedRecords = partition(
+    records,
+    ({ fields }) => !fields.externalId,
+  ).flat();
   for (const { rowNumber, fields } of orderedRecords) {
     const ids = findCandidates(fields)
       .map(charity => charity.id)

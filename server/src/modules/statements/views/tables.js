@@ -1,3 +1,6 @@
+import groupBy from 'lodash-es/groupBy.js';
+import partition from 'lodash-es/partition.js';
+import sumBy from 'lodash-es/sumBy.js';
 import { formatCents } from '../../../lib/amounts.js';
 import { formatCount } from './format.js';
 
@@ -57,32 +60,15 @@ export function buildTable({ title, columns, groups }) {
 }
 
 export function groupLines(lines, getKey) {
-  const groups = new Map();
-  for (const line of lines) {
-    const key = getKey(line);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(line);
-  }
-  return [...groups.values()];
+  return Object.values(groupBy(lines, getKey));
 }
 
 function sumLines(lines) {
-  const totals = {
-    donationCount: 0,
-    purchaseCents: 0,
-    donationCents: 0,
-    creditCents: 0,
+  const [donations, credits] = partition(lines, { kind: 'donation' });
+  return {
+    donationCount: donations.length,
+    purchaseCents: sumBy(donations, 'purchaseCents'),
+    donationCents: sumBy(donations, 'amountCents'),
+    creditCents: -sumBy(credits, 'amountCents'),
   };
-  for (const { kind, amountCents, purchaseCents = 0 } of lines) {
-    if (kind === 'donation') {
-      totals.donationCount += 1;
-      totals.purchaseCents += purchaseCents;
-      totals.donationCents += amountCents;
-    } else {
-      totals.creditCents -= amountCents;
-    }
-  }
-  return totals;
 }
