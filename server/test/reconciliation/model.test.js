@@ -71,6 +71,13 @@ const COMMANDS = {
     }
   },
 
+  async collectBalances(run) {
+    for (const index of [0, 1]) {
+      await COMMANDS.issueSettlement(run, { index });
+      await COMMANDS.paySettlement(run, { index: 1 });
+    }
+  },
+
   async issueBatch({ model, supporters, batches }) {
     const response = await sendBatchRequest(app);
     const payouts = supporters
@@ -102,8 +109,8 @@ const stepsArbitrary = fc.array(
   fc.record({
     command: fc.constantFrom(
       ...Object.keys(COMMANDS),
-      // Listed again to make them likelier, so that more donations reach a payout.
-      ...['uploadFeed', 'uploadFeed', 'issueSettlement', 'paySettlement'],
+      // Listed again to make them likelier, so that refunds follow payouts.
+      ...['uploadFeed', 'uploadFeed', 'uploadFeed', 'issueBatch'],
     ),
     index: fc.nat(59),
     rows: fc.array(rowArbitrary, { minLength: 1, maxLength: 4 }),

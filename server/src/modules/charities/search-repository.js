@@ -1,7 +1,7 @@
 import { prepareStatement, queryRow, queryRows } from '../../lib/database.js';
 import { findPostalCode } from '../postal/lookup.js';
 
-const SUGGESTIONS_PER_SOURCE = 50;
+const SUGGESTIONS_PER_SOURCE = 25;
 // About 40 km. Suggestions need no great-circle precision.
 const NEARBY_DEGREES = 0.4;
 
@@ -35,7 +35,6 @@ const FIND_SUGGESTIONS = prepareStatement(`
   SELECT ${CHARITY_COLUMNS}
   FROM candidates
   JOIN charities USING (id)
-  LEFT JOIN charity_supporter_counts ON charity_id = id
   WHERE active
   ORDER BY
     coalesce(
@@ -43,7 +42,8 @@ const FIND_SUGGESTIONS = prepareStatement(`
       search_city = (SELECT normalize_search_text($3)) AND coalesce(upper(state), $4) = $4,
       false
     ) DESC,
-    coalesce(supporter_count, 0) DESC, point(lng, lat) <-> point($2, $1), search_name, id
+    coalesce((SELECT supporter_count FROM charity_supporter_counts WHERE charity_id = id), 0) DESC,
+    point(lng, lat) <-> point($2, $1), search_name, id
   LIMIT $5`);
 
 /** Without a `query`, lists the charities near the user, then the most supported. */
