@@ -32,7 +32,7 @@ test('gives zero for a month without donations', () => {
 test('gives the previous year in place of the month in January', () => {
   expect(
     getCaption({ now: JANUARY_DATE, donationCount: 2, years: [PREVIOUS_YEAR] }),
-  ).toBe('2 donations so far · $131.87 last year');
+  ).toBe('2 donations · $131.87 last year');
 });
 
 test('gives only the previous year before the first donation of a year', () => {

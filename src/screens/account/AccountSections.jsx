@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   IconTile,
@@ -31,9 +32,10 @@ const getCardsRowProps = (t, cards) => {
   const expiredCount = countCardsWithStatus(cards, 'expired');
   return expiredCount > 0
     ? {
-        trailing: (
+        titleAccessory: (
           <Badge
             tone="danger"
+            style={styles.badge}
             label={t('giving.expiredCards', { count: expiredCount })}
           />
         ),
@@ -107,3 +109,7 @@ export const AboutSection = () => {
     </RowSection>
   );
 };
+
+const styles = StyleSheet.create({
+  badge: { marginLeft: 'auto' },
+});

@@ -7,12 +7,13 @@ import {
   SkeletonBlock,
   Text,
 } from '../../components/common';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 
 const AVATAR_SIZE = 64;
 
 export const ProfileHeader = ({ profile, isLoading, onEdit }) => {
   const { t } = useTranslation('account');
+  const hasLargeText = useHasLargeText();
   return (
     <>
       <View style={styles.row}>
@@ -43,11 +44,13 @@ export const ProfileHeader = ({ profile, isLoading, onEdit }) => {
       )}
       {profile && (
         <View style={styles.row}>
-          <Avatar
-            name={profile.displayName}
-            tone="onGradient"
-            size={AVATAR_SIZE}
-          />
+          {!hasLargeText && (
+            <Avatar
+              name={profile.displayName}
+              tone="onGradient"
+              size={AVATAR_SIZE}
+            />
+          )}
           <View accessible style={styles.details}>
             <Text variant="title" color="onGradient" numberOfLines={2}>
               {profile.displayName}

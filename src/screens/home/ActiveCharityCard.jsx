@@ -100,9 +100,22 @@ export const ActiveCharityCard = ({ query }) => {
       <View style={styles.identityRow}>
         <CharityAvatar name={charity.name} logoUrl={charity.logoUrl} />
         <View style={styles.flexible}>
-          <Text variant="caption" color="onSurfaceVariant">
-            {t('charity.title')}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              style={styles.flexible}
+            >
+              {t('charity.title')}
+            </Text>
+            {charity.active && (
+              <TextLink
+                label={t('charity.change')}
+                aria-label={t('charity.changeLabel')}
+                onPress={openCharities}
+              />
+            )}
+          </View>
           <Text variant="heading" numberOfLines={3}>
             {charity.name}
           </Text>
@@ -112,13 +125,6 @@ export const ActiveCharityCard = ({ query }) => {
             </Text>
           ) : null}
         </View>
-        {charity.active && (
-          <TextLink
-            label={t('charity.change')}
-            aria-label={t('charity.changeLabel')}
-            onPress={openCharities}
-          />
-        )}
       </View>
       {charity.active ? (
         <CommunityTotal charity={charity} />
@@ -135,6 +141,12 @@ export const ActiveCharityCard = ({ query }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   identityRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    zIndex: 1,
+  },
   flexible: { flex: 1 },
   community: { gap: spacing.xs },
   totalRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
