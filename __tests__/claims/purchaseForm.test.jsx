@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { format, startOfYesterday } from 'date-fns';
+import { createInMemoryServer } from '../../dev/in-memory-server';
+import { buildCard } from '../../dev/in-memory-server/cards';
 import { pressButton } from '../helpers/pressButton';
 import { fillPurchaseForm, showCheckResult } from '../helpers/purchaseCheck';
 import { goOffline, renderApp } from '../helpers/renderApp';
@@ -24,6 +26,17 @@ test('sends the merchant, the picked date, the cents and the only card', async (
     amountCents: 7510,
     cardId: '1',
   });
+});
+
+test('offers a card that has been removed', async () => {
+  const cards = [
+    buildCard(),
+    buildCard({ id: '2', last4: '1881', status: 'removed' }),
+  ];
+  const server = await fillPurchaseForm(createInMemoryServer({ cards }));
+  await selectOption('Card', /^Visa\s••••\s1881 \(removed\)$/);
+
+  expect(await submitPurchase(server)).toHaveProperty('cardId', '2');
 });
 
 test('sends no cardId for a card that is not in the list', async () => {

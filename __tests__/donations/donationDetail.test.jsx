@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import {
   buildDonation,
@@ -101,6 +101,29 @@ test('opens offline from the cached row', async () => {
     await screen.findByText('The status history needs a connection.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('$40.00 × 3%')).toBeOnTheScreen();
+});
+
+test('shows offline a refund that only the cached row has received', async () => {
+  const { server } = await renderApp({ path: 'donations' });
+  await pressButton(/^Tidemere Market/);
+  await screen.findByText('Matched to your card');
+  await pressButton('Back');
+  server.state.donations = [
+    buildDonation({
+      refundedCents: 1000,
+      netPurchaseCents: 3000,
+      netDonationCents: 90,
+    }),
+  ];
+  await act(async () =>
+    fireEvent(screen.getByTestId('donation-list'), 'refresh'),
+  );
+  await screen.findByText('$0.90');
+  await goOffline(server);
+
+  await pressButton(/^Tidemere Market/);
+
+  expect(await screen.findByText('$30.00 × 3%')).toBeOnTheScreen();
 });
 
 test('explains a link to an unknown donation', async () => {

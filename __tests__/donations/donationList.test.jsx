@@ -159,7 +159,7 @@ test('moves the total into the header after a scroll', async () => {
   scrollList(300);
 
   expect(
-    screen.getByText(`$101.77 · All charities · ${YEAR}`),
+    screen.getByText(`$101.77 · ${YEAR} · All charities`),
   ).toBeOnTheScreen();
 });
 

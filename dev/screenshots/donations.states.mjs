@@ -86,7 +86,7 @@ captureState('donations-offline-scrolled', async ({ page, openDemo }) => {
     list.scrollTop = 900;
   });
   await expect(page.getByText('Showing saved data')).toBeVisible();
-  await expect(page.getByText(/· All charities ·/)).toBeVisible();
+  await expect(page.getByText(/· All charities/)).toBeVisible();
 });
 
 captureState('donations-share', async ({ page, openDemo }) => {

@@ -12,7 +12,8 @@ import {
   Text,
 } from '../common';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** At a font scale of 1. On a narrower phone the amount moves under the text. */
+const MIN_TWO_COLUMN_WIDTH = 350;
 
 const buildRowLabel = (t, donation) =>
   [
@@ -53,8 +54,8 @@ const DonationAmount = ({ donation, style }) => (
 export const DonationListItem = memo(
   ({ donation, isCompact = false, onPress }) => {
     const { t } = useTranslation('donations');
-    const isStacked =
-      useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+    const { width, fontScale } = useWindowDimensions();
+    const isStacked = width < MIN_TWO_COLUMN_WIDTH * fontScale;
 
     return (
       <ListItem
@@ -75,11 +76,7 @@ export const DonationListItem = memo(
         style={!isCompact && styles.threeLineRow}
       >
         {!isCompact && (
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            numberOfLines={isStacked ? 2 : 1}
-          >
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {donation.charityName}
           </Text>
         )}
@@ -94,7 +91,14 @@ export const DonationListItem = memo(
 const styles = StyleSheet.create({
   threeLineRow: { paddingVertical: spacing.xs },
   trailing: { alignItems: 'flex-end', gap: spacing.xxs },
-  stacked: { alignItems: 'flex-start', gap: spacing.xxs },
+  stacked: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    marginTop: spacing.xxxs,
+  },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

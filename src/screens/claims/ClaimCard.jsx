@@ -16,7 +16,7 @@ const STATUS_APPEARANCES = {
   answered: { tone: 'success', icon: 'check' },
 };
 
-export const ClaimCard = ({ claim }) => {
+export const ClaimCard = ({ claim, onOpenMerchant }) => {
   const styles = useStyles();
   const { t } = useTranslation('claims');
   return (
@@ -27,12 +27,17 @@ export const ClaimCard = ({ claim }) => {
         subtitle={t('list.purchase', {
           date: formatDate(claim.purchaseDate),
           amount: formatMoney(claim.amountCents),
-          card: t('common:cardLabel', {
+        })}
+        hasChevron
+        onPress={onOpenMerchant}
+      >
+        <Text variant="caption" color="onSurfaceVariant">
+          {t('common:cardLabel', {
             brand: claim.cardBrand,
             last4: claim.cardLast4,
-          }),
-        })}
-      />
+          })}
+        </Text>
+      </ListItem>
       <View style={styles.body}>
         {claim.note ? (
           <Text color="onSurfaceVariant">

@@ -43,7 +43,15 @@ export const ClaimsScreen = ({ navigation }) => {
         />
       )}
       {query.data?.map(claim => (
-        <ClaimCard key={claim.id} claim={claim} />
+        <ClaimCard
+          key={claim.id}
+          claim={claim}
+          onOpenMerchant={() =>
+            navigation.navigate('MerchantDetail', {
+              merchantId: claim.merchantId,
+            })
+          }
+        />
       ))}
       {query.isFetchNextPageError && (
         <Notice tone="danger" message={query.error.message} />

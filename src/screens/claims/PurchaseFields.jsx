@@ -96,7 +96,7 @@ export const CardField = ({ control, cards }) => {
   const cardOptions = cards.map(({ id, brand, last4, status }) => ({
     value: id,
     label: t(`form.cardOption.${status}`, {
-      card: t('common:cardLabel', { brand, last4 }),
+      card: t('form.cardName', { context: brand, brand, last4 }),
     }),
   }));
 

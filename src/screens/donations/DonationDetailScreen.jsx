@@ -25,6 +25,16 @@ import { StatusTimeline } from './StatusTimeline';
 
 const TIMELINE_HEIGHT = 200;
 
+/** A list row replaces a detail that is missing, or that predates a refund or status change. */
+const selectNewestSource = (detailQuery, cachedRow) => {
+  const isRowNewer =
+    cachedRow?.dataUpdatedAt > detailQuery.dataUpdatedAt &&
+    ['status', 'refundedCents'].some(
+      field => cachedRow.data[field] !== detailQuery.data?.[field],
+    );
+  return isRowNewer ? cachedRow : detailQuery;
+};
+
 const DetailPlaceholder = ({ query }) => {
   const { t } = useTranslation('donations');
   const navigation = useNavigation();
@@ -53,7 +63,7 @@ const DetailPlaceholder = ({ query }) => {
 
 const TimelinePlaceholder = ({ query }) => {
   const { t } = useTranslation('donations');
-  return query.isLoadingError ? (
+  return query.isError ? (
     <Notice
       tone="neutral"
       icon="cloud-off-outline"
@@ -71,10 +81,9 @@ export const DonationDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('donations');
   const query = useDonation(route.params.donationId);
   const cachedRow = useCachedDonation(route.params.donationId);
-  const donation = query.data ?? cachedRow?.data;
-  const { isShowingSavedData, savedAt } = useSavedData(
-    query.data || !cachedRow ? query : cachedRow,
-  );
+  const source = selectNewestSource(query, cachedRow);
+  const donation = source.data;
+  const { isShowingSavedData, savedAt } = useSavedData(source);
 
   return (
     <Screen
@@ -86,7 +95,7 @@ export const DonationDetailScreen = ({ navigation, route }) => {
         <>
           <DonationReceipt donation={donation} />
           <Section title={t('detail.status')}>
-            {query.data ? (
+            {donation.statusHistory ? (
               <StatusTimeline donation={donation} />
             ) : (
               <TimelinePlaceholder query={query} />

@@ -13,21 +13,22 @@ export const FilterBar = ({
   const { t } = useTranslation('donations');
   return (
     <View style={styles.bar}>
-      <PickerChip
-        label={t('filter.charity')}
-        icon="heart-outline"
-        options={charityOptions}
-        value={filter.charityId}
-        onChange={charityId => onChange({ charityId })}
-      />
-      <PickerChip
-        label={t('filter.year')}
-        icon="calendar-blank-outline"
-        options={yearOptions}
-        value={filter.year}
-        onChange={year => onChange({ year })}
-        style={styles.yearChip}
-      />
+      <View style={styles.chips}>
+        <PickerChip
+          label={t('filter.charity')}
+          icon="heart-outline"
+          options={charityOptions}
+          value={filter.charityId}
+          onChange={charityId => onChange({ charityId })}
+        />
+        <PickerChip
+          label={t('filter.year')}
+          icon="calendar-blank-outline"
+          options={yearOptions}
+          value={filter.year}
+          onChange={year => onChange({ year })}
+        />
+      </View>
       {onShare && (
         <IconButton
           icon="share-variant-outline"
@@ -43,13 +44,12 @@ export const FilterBar = ({
 };
 
 const styles = StyleSheet.create({
-  bar: {
+  bar: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xs },
+  chips: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     columnGap: spacing.sm,
-    marginBottom: spacing.xs,
   },
-  yearChip: { flexShrink: 0 },
-  shareButton: { marginLeft: 'auto' },
+  shareButton: { marginRight: -spacing.md },
 });
