@@ -49,6 +49,13 @@ module.exports = [
     },
     rules: {
       curly: 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<function>: Metro does not tree-shake.',
+        },
+      ],
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: RESTRICTED_ZONES }],

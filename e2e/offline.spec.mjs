@@ -1,23 +1,29 @@
 import { disconnectApi } from './helpers/network.mjs';
-import { expect, test } from './helpers/test.mjs';
+import { expect, test as baseTest } from './helpers/test.mjs';
 
 const getSavedDataBar = page =>
   page.getByText('Showing saved data').filter({ visible: true }).last();
 
-async function openDonations({ page, api, openApp }) {
-  const supporter = await api.createSupporter();
-  const purchase = {
-    card: await api.linkCard(supporter),
-    merchant: await api.createMerchant(),
-  };
-  await api.feedPurchase(purchase);
-  await openApp(supporter, '/donations');
-  const donationRows = page.getByRole('button', {
-    name: purchase.merchant.name,
-  });
-  await expect(donationRows).toHaveCount(1);
-  return { purchase, donationRows };
-}
+const test = baseTest.extend({
+  supporter: async ({ api }, provide) => provide(await api.createSupporter()),
+
+  purchase: async ({ api, supporter }, provide) => {
+    const purchase = {
+      card: await api.linkCard(supporter),
+      merchant: await api.createMerchant(),
+    };
+    await api.feedPurchase(purchase);
+    await provide(purchase);
+  },
+
+  /** Opens Donations and waits for the row of `purchase`. */
+  donationRows: async ({ page, openApp, supporter, purchase }, provide) => {
+    await openApp(supporter, '/donations');
+    const rows = page.getByRole('button', { name: purchase.merchant.name });
+    await expect(rows).toHaveCount(1);
+    await provide(rows);
+  },
+});
 
 async function openCards(page) {
   await page.getByRole('tab', { name: 'Account' }).click();
@@ -27,10 +33,8 @@ async function openCards(page) {
 
 test('check 10: offline, Donations shows saved rows and Add Card is disabled', async ({
   page,
-  api,
-  openApp,
+  donationRows,
 }) => {
-  const { donationRows } = await openDonations({ page, api, openApp });
   await expect(await openCards(page)).toBeEnabled();
   await page.getByRole('button', { name: 'Back' }).click();
 
@@ -44,14 +48,9 @@ test('check 10: offline, Donations shows saved rows and Add Card is disabled', a
 
 test('a cold start without a connection opens on saved data', async ({
   page,
-  api,
-  openApp,
+  purchase,
+  donationRows,
 }) => {
-  const { purchase, donationRows } = await openDonations({
-    page,
-    api,
-    openApp,
-  });
   const readStorage = async () =>
     JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await expect.poll(readStorage).toContain(purchase.merchant.name);
@@ -65,14 +64,9 @@ test('a cold start without a connection opens on saved data', async ({
 
 test('a donation recorded while offline appears on reconnect', async ({
   page,
-  api,
-  openApp,
+  purchase,
+  donationRows,
 }) => {
-  const { purchase, donationRows } = await openDonations({
-    page,
-    api,
-    openApp,
-  });
   await page.context().setOffline(true);
   await expect(getSavedDataBar(page)).toBeVisible();
   await api.feedPurchase(purchase);

@@ -25,7 +25,7 @@ const Toast = ({ message: { type, message, description, onPress } }) => {
     <Touchable
       role="alert"
       onPress={handlePress}
-      style={[styles.toast, { marginTop: insets.top + spacing.xxs }]}
+      style={[styles.toast, { marginTop: insets.top }]}
     >
       <IconTile icon={ICONS_BY_TYPE[type]} tone={type} size={32} />
       <View style={styles.text}>
@@ -57,7 +57,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.lg,
+    marginHorizontal: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -54,7 +54,7 @@ export const CharitySearchScreen = ({ navigation }) => {
     supportedCharities.some(({ id }) => id === charity.id) ? (
       <CharityListItem
         charity={charity}
-        trailing={
+        titleAccessory={
           <Badge label={t('search.supported')} icon="check" tone="success" />
         }
       />

@@ -20,6 +20,9 @@ const BENEFIT_ICONS = {
   shop: 'storefront',
 };
 
+/** Below the status bar. The header has shrunk to this height whenever the screen scrolls. */
+const MIN_HEADER_HEIGHT = 200;
+
 const WelcomeHeader = () => {
   const { t } = useTranslation();
   const insets = useScreenInsets();
@@ -27,7 +30,13 @@ const WelcomeHeader = () => {
   return (
     <GradientView
       ringsCenter={{ bottom: 150, left: '50%' }}
-      style={[styles.header, { paddingTop: insets.top + spacing.sm }]}
+      style={[
+        styles.header,
+        {
+          minHeight: insets.top + MIN_HEADER_HEIGHT,
+          paddingTop: insets.top + spacing.sm,
+        },
+      ]}
     >
       <View style={styles.brand}>
         <LogoMark size={28} />
@@ -66,6 +75,7 @@ export const WelcomeScreen = () => {
   const styles = useStyles();
   const [page, setPage] = useState('sign-in');
   const [sheetStatus, setSheetStatus] = useState('closed');
+  const [isHeaderVisible, setIsHeaderVisible] = useState(true);
 
   const openPage = pageName => {
     setPage(pageName);
@@ -74,10 +84,14 @@ export const WelcomeScreen = () => {
 
   return (
     <View style={styles.screen}>
-      <FocusedStatusBar isOnGradient />
+      <FocusedStatusBar isOnGradient={isHeaderVisible} />
       <ScrollView
         bounces={false}
         tabIndex={0}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) =>
+          setIsHeaderVisible(nativeEvent.contentOffset.y < MIN_HEADER_HEIGHT)
+        }
         contentContainerStyle={styles.scrollContent}
       >
         <WelcomeHeader />
@@ -126,7 +140,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
   },
-  illustration: { flexGrow: 1, minHeight: 160 },
+  illustration: { flexGrow: 1 },
   introduction: {
     gap: spacing.lg,
     padding: spacing.xxl,

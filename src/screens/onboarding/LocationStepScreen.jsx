@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -61,6 +61,14 @@ export const LocationStepScreen = ({ onFinish }) => {
   });
   const { field, fieldState } = useController({ control, name: 'postalCode' });
   const lookup = usePostalLookup(field.value);
+  const scrollRef = useRef(null);
+
+  // On a short screen, the line that appears under the field would be behind the footer.
+  const revealLookupResult = () => {
+    if (field.value !== '') {
+      scrollRef.current.scrollToEnd();
+    }
+  };
 
   const submitStep = handleSubmit(fields => {
     const postalCode = fields.postalCode.trim();
@@ -80,6 +88,7 @@ export const LocationStepScreen = ({ onFinish }) => {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<OnboardingProgress stepName="location" />}
       footer={
         <Button
@@ -92,14 +101,16 @@ export const LocationStepScreen = ({ onFinish }) => {
       <OnboardingTitle stepName="location" />
       <NeighborhoodIllustration />
       <LocationPermission />
-      <PostalCodeField
-        ref={field.ref}
-        value={field.value}
-        lookup={lookup}
-        error={fieldState.error?.message}
-        onChangeText={field.onChange}
-        onSubmitEditing={submitStep}
-      />
+      <View onLayout={revealLookupResult}>
+        <PostalCodeField
+          ref={field.ref}
+          value={field.value}
+          lookup={lookup}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onSubmitEditing={submitStep}
+        />
+      </View>
     </Screen>
   );
 };
