@@ -32,7 +32,7 @@ export const darkTheme = {
   colors: darkColors,
   shadows: {
     card: {},
-    overlay: {},
+    overlay: { boxShadow: '0 0 0 1px #34495C, 0 4px 14px rgba(0, 0, 0, 0.5)' },
     marker: { boxShadow: '0 1px 4px rgba(0, 0, 0, 0.6)' },
   },
 };
