@@ -4,6 +4,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { createFakePushService } from '../../dev/fakes/push';
 import { createInMemoryServer, routes } from '../../dev/in-memory-server';
 import {
   buildCard,
@@ -165,4 +166,25 @@ test('keeps the expired card when its replacement is refused', async () => {
 
   await screen.findByRole('alert');
   expect(server.listRequests('DELETE /cards/{id}')).toEqual([]);
+});
+
+test('reports an expired card that could not be removed after its replacement', async () => {
+  const { server } = await renderExpiredCard();
+  server.timeOutRoute('DELETE /cards/{id}');
+  await pressButton(/^Replace/);
+
+  await submitProviderForm('pm_new');
+
+  expect(
+    await screen.findByText(/couldn’t remove the expired one/),
+  ).toBeOnTheScreen();
+});
+
+test('offers notifications after a card is linked', async () => {
+  const push = createFakePushService({ permission: 'undetermined' });
+  await renderApp({ path: 'cards/add', platform: { push } });
+
+  await submitProviderForm('pm_new');
+
+  expect(await screen.findByRole('button', { name: 'Not now' })).toBeVisible();
 });

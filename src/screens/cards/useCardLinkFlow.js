@@ -7,7 +7,7 @@ import {
   useRemoveCard,
 } from '../../hooks/useCards';
 import { usePushPrompt } from '../../hooks/usePushPrompt';
-import { showSuccessToast } from '../../utils/toast';
+import { showErrorToast, showSuccessToast } from '../../utils/toast';
 
 /** The payment method is still attached after these errors; a refusal detaches it. */
 const isRetryableError = error =>
@@ -45,7 +45,10 @@ export const useCardLinkFlow = ({ replacedCardId, onLinked }) => {
   const handleLinkSuccess = card => {
     // The same card number renews the expired row, which then must not be removed.
     if (replacedCard && replacedCard.id !== card.id) {
-      removeMutation.mutate(replacedCard.id);
+      // The callbacks of mutate would not run, because this screen unmounts first.
+      removeMutation
+        .mutateAsync(replacedCard.id)
+        .catch(() => showErrorToast(t('remove.replacedCardError')));
     }
     if (cards?.length === 0) {
       setStep({ name: 'firstCard', card });
