@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button, Notice } from '../../components/common';
+import { Button, Notice, OfflineFootnote } from '../../components/common';
 import { useCheckPurchase } from '../../hooks/useClaims';
 import { useIsOffline } from '../../hooks/useOffline';
 import { spacing } from '../../theme';
@@ -60,13 +60,7 @@ export const PurchaseChecker = ({ cards, onResultLayout }) => {
   return (
     <>
       <PurchaseForm control={control} cards={cards}>
-        {isOffline && (
-          <Notice
-            tone="neutral"
-            icon="cloud-off-outline"
-            message={t('check.offline')}
-          />
-        )}
+        {isOffline && <OfflineFootnote message={t('check.offline')} />}
         {error && <Notice tone="danger" message={error.message} />}
         <Button
           label={t('check.submit')}

@@ -52,11 +52,11 @@ const ReceiptHeader = ({ donation }) => {
   );
 };
 
-const Perforation = () => {
+const DashedDivider = () => {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.perforation}>
+    <View aria-hidden style={styles.dashedDivider}>
       <View style={styles.notch} />
       <View style={styles.dashes}>
         <Svg width="100%" height={2}>
@@ -82,7 +82,7 @@ export const DonationReceipt = ({ donation }) => {
     <Card isPadded={false}>
       <ReceiptHeader donation={donation} />
       <DonationCalculation donation={donation} />
-      <Perforation />
+      <DashedDivider />
       <View style={[styles.row, styles.footer]}>
         {donation.cardLast4 ? (
           <Text variant="caption" color="onSurfaceVariant">
@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  perforation: {
+  dashedDivider: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/common';
 import { createThemedStyles, durations, useTimingValue } from '../../theme';
 import { formatMonthYear, formatNarrowMonth } from '../../utils/dates';
@@ -10,6 +10,7 @@ const BAR_WIDTH = 16;
 const BAR_RADIUS = 6;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 60;
+const TOOLTIP_HEIGHT = 24;
 const TOOLTIP_MAX_WIDTH = 160;
 const MAX_LABEL_FONT_SCALE = 1.3;
 
@@ -33,11 +34,7 @@ const Tooltip = ({ label, bottom, alignment }) => {
     <View style={[styles.tooltipAnchor, { bottom, alignItems: alignment }]}>
       <View style={[styles.tooltipArea, { alignItems: alignment }]}>
         <View style={styles.tooltip}>
-          <Text
-            variant="labelSmallStrong"
-            color="onGradientSurface"
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          >
+          <Text variant="labelSmallStrong" color="onGradientSurface">
             {label}
           </Text>
         </View>
@@ -103,6 +100,7 @@ const ChartColumn = ({ bar, height, isSelected, tooltipAlignment }) => {
  */
 export const MonthlyBarChart = ({ bars, initialMonth }) => {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const [selectedMonth = initialMonth, setSelectedMonth] = useState();
   const maxCents = Math.max(1, ...bars.map(bar => bar.totalCents));
@@ -115,7 +113,7 @@ export const MonthlyBarChart = ({ bars, initialMonth }) => {
   };
 
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, { paddingTop: TOOLTIP_HEIGHT * fontScale }]}>
       {bars.map((bar, index) => (
         <ChartColumn
           key={bar.month}
@@ -139,11 +137,7 @@ export const MonthlyBarChart = ({ bars, initialMonth }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  chart: {
-    flexDirection: 'row',
-    paddingTop: spacing.xxl,
-    marginHorizontal: -spacing.xs,
-  },
+  chart: { flexDirection: 'row', marginHorizontal: -spacing.xs },
   column: { flex: 1, gap: spacing.xs },
   selectedColumn: { zIndex: 1 },
   touchArea: { zIndex: 2 },

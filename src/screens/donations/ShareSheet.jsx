@@ -5,6 +5,7 @@ import {
   Footnote,
   GradientCard,
   Notice,
+  OfflineFootnote,
   Text,
 } from '../../components/common';
 import {
@@ -56,9 +57,11 @@ const ShareOptions = ({ filter, charityName, totalCents }) => {
         isLoading={csvExport.isPending}
         onPress={() => csvExport.mutate(filter)}
       />
-      <Footnote>
-        {t(isOffline ? 'share.exportOffline' : 'share.exportNote')}
-      </Footnote>
+      {isOffline ? (
+        <OfflineFootnote message={t('share.exportOffline')} />
+      ) : (
+        <Footnote>{t('share.exportNote')}</Footnote>
+      )}
     </>
   );
 };

@@ -20,7 +20,7 @@ const TimelineRow = ({ node, title, date, description, isLast }) => {
   const styles = useStyles();
   return (
     <View accessible role="listitem" style={styles.row}>
-      <View style={styles.rail}>
+      <View style={styles.nodeColumn}>
         {node}
         {!isLast && <View style={styles.connector} />}
       </View>
@@ -117,7 +117,7 @@ export const StatusTimeline = ({ donation }) => (
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.md },
-  rail: { alignItems: 'center' },
+  nodeColumn: { alignItems: 'center' },
   node: {
     alignItems: 'center',
     justifyContent: 'center',
