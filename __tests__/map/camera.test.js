@@ -1,6 +1,7 @@
 import {
   fitCamera,
   getOverviewCamera,
+  getSelectionCamera,
 } from '../../src/screens/merchants/map/camera';
 
 // 512 points remain inside the padding, which is the width of the world at zoom 0.
@@ -66,4 +67,12 @@ test('frames the search radius when no merchant matches', () => {
 
   // 100 km is 1/400 of the equator.
   expect(camera.zoom).toBeCloseTo(8.645);
+});
+
+test('centers south of a selected marker, which leaves room for its card', () => {
+  const size = { width: 390, height: 512 };
+
+  const { center } = getSelectionCamera({ lngLat: [10, 0], zoom: 10, size });
+
+  expect(center).toEqual([10, expect.closeTo(-0.0633, 4)]);
 });

@@ -2,7 +2,7 @@ import { openMap, waitForMapIdle } from '../../e2e/helpers/map.mjs';
 import { captureState, editResponse, expect } from './capture.mjs';
 
 const RATE_MARKER_NAME = /, gives /;
-const CLUSTER_NAME = /^\d+ merchants/;
+const LARGE_CLUSTER_NAME = /^\d{2} merchants/;
 
 async function pressMarker(page, name) {
   await page
@@ -21,16 +21,14 @@ captureState('map-overview', async ({ page, openDemo }) => {
 captureState('map-cluster-opened', async ({ page, openDemo }) => {
   await openDemo('/merchants');
   await openMap(page);
-  await pressMarker(page, /^\d{2} merchants/);
+  await pressMarker(page, LARGE_CLUSTER_NAME);
 });
 
 captureState('map-selected', async ({ page, openDemo }) => {
-  await editResponse(page, '/merchants/map', json => ({
-    ...json,
-    items: json.items.slice(0, 16),
-  }));
   await openDemo('/merchants');
   await openMap(page);
+  await pressMarker(page, LARGE_CLUSTER_NAME);
+  await pressMarker(page, /merchants, with a double-donation day/);
   await pressMarker(page, RATE_MARKER_NAME);
 });
 
@@ -42,7 +40,7 @@ captureState('map-shared-address', async ({ page, openDemo }) => {
   });
   await openDemo('/merchants');
   await openMap(page);
-  await pressMarker(page, CLUSTER_NAME);
+  await pressMarker(page, /^3 merchants/);
   await expect(page.getByText('1 of 3 here')).toBeVisible();
 });
 

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePlatform } from '../../../context/PlatformContext';
 import { createThemedStyles, useTheme } from '../../../theme';
-import { getClusterCamera, MAX_ZOOM, MIN_ZOOM } from './camera';
+import {
+  getClusterCamera,
+  getSelectionCamera,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from './camera';
 import {
   createClusterIndex,
   listClusterMerchants,
@@ -47,7 +52,7 @@ const InteractiveMap = ({
 
   const selectMerchants = ({ key, lngLat }, members) => {
     setSelection({ key, merchantIds: members.map(member => member.id) });
-    moveCamera({ center: lngLat });
+    moveCamera(getSelectionCamera({ lngLat, zoom: viewport.zoom, size }));
   };
 
   const openCluster = item => {

@@ -9,7 +9,11 @@ const MAX_OVERVIEW_ZOOM = 12.9;
 const WORLD_SIZE = 512;
 /** Room on each side for half of the widest marker. */
 const EDGE_PADDING = 52;
+const SELECTION_OFFSET_RATIO = 0.18;
 const KM_PER_LATITUDE_DEGREE = 111.2;
+
+/** Returns how much longer a degree of latitude is drawn than a degree of longitude. */
+const getMercatorScale = lat => 1 / Math.cos((lat * Math.PI) / 180);
 
 const getRange = values => {
   const min = values.reduce((left, right) => Math.min(left, right));
@@ -26,7 +30,7 @@ const getZoomForSpan = (spanDegrees, length) => {
 export const fitCamera = (points, size, maxZoom = MAX_ZOOM) => {
   const latitudes = getRange(points.map(point => point.lat));
   const longitudes = getRange(points.map(point => point.lng));
-  const mercatorScale = 1 / Math.cos((latitudes.middle * Math.PI) / 180);
+  const mercatorScale = getMercatorScale(latitudes.middle);
   const zoom = Math.min(
     getZoomForSpan(longitudes.span, size.width),
     getZoomForSpan(latitudes.span * mercatorScale, size.height),
@@ -40,7 +44,7 @@ export const fitCamera = (points, size, maxZoom = MAX_ZOOM) => {
 
 const getRadiusCorners = ({ lat, lng }, radiusKm) => {
   const latOffset = radiusKm / KM_PER_LATITUDE_DEGREE;
-  const lngOffset = latOffset / Math.cos((lat * Math.PI) / 180);
+  const lngOffset = latOffset * getMercatorScale(lat);
   return [
     { lat: lat - latOffset, lng: lng - lngOffset },
     { lat: lat + latOffset, lng: lng + lngOffset },
@@ -66,4 +70,12 @@ export const getClusterCamera = ({ members, expansionZoom, size }) => {
     center,
     zoom: Math.min(Math.max(zoom, expansionZoom + 0.5), MAX_ZOOM),
   };
+};
+
+/** Puts `lngLat` above the middle of the map, clear of the card, and keeps the zoom. */
+export const getSelectionCamera = ({ lngLat: [lng, lat], zoom, size }) => {
+  const latDegreesPerPoint =
+    360 / (WORLD_SIZE * 2 ** zoom * getMercatorScale(lat));
+  const latOffset = size.height * SELECTION_OFFSET_RATIO * latDegreesPerPoint;
+  return { center: [lng, lat - latOffset] };
 };
