@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatRate } from '../../utils/numbers';
 import { Text } from '../common';
 
@@ -22,22 +21,3 @@ export const RateChange = ({ event }) => {
     </Text>
   );
 };
-
-/** The end of an event's row: its RateChange, and a note where the ceiling applies. */
-export const EventRate = ({ event }) => {
-  const { t } = useTranslation('merchants');
-  return (
-    <View style={styles.rate}>
-      <RateChange event={event} />
-      {event.isRateCapped && (
-        <Text variant="labelSmall" color="onSurfaceVariant">
-          {t('events.rateLimit', { rate: formatRate(event.effectiveRateBps) })}
-        </Text>
-      )}
-    </View>
-  );
-};
-
-const styles = StyleSheet.create({
-  rate: { alignItems: 'flex-end', maxWidth: '40%' },
-});

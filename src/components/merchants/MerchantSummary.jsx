@@ -4,49 +4,38 @@ import { spacing } from '../../theme';
 import { formatRate } from '../../utils/numbers';
 import { CategoryIcon, MultiplierBadge, Text } from '../common';
 import { appendDistance } from './descriptions';
-import { MerchantName } from './MerchantName';
+import { RateRow } from './RateRow';
 
 export const MerchantSummary = ({ merchant }) => {
   const { t } = useTranslation('merchants');
   const { category, distanceKm, isDoubleToday } = merchant;
   return (
-    <View style={styles.row}>
-      <CategoryIcon category={category} size={48} />
-      <View style={styles.body}>
-        <MerchantName name={merchant.name} isFollowed={merchant.isFollowed} />
-        <View style={styles.details}>
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            style={styles.caption}
-          >
-            {appendDistance(t(`common:category.${category}`), distanceKm)}
-          </Text>
-          {isDoubleToday && <MultiplierBadge isToday />}
-        </View>
-      </View>
-      <View style={styles.rate}>
-        <Text variant="title" color="textLink" maxFontSizeMultiplier={1.3}>
+    <RateRow
+      leading={<CategoryIcon category={category} size={48} />}
+      title={merchant.name}
+      isFollowed={merchant.isFollowed}
+      rate={
+        <Text variant="title" color="textLink">
           {formatRate(merchant.effectiveRateBps)}
         </Text>
-        <Text
-          variant="labelSmall"
-          color="onSurfaceVariant"
-          align="right"
-          maxFontSizeMultiplier={1.5}
-        >
-          {isDoubleToday
-            ? t('row.usually', { usualRate: formatRate(merchant.rateBps) })
-            : t('row.donated')}
+      }
+      rateNote={
+        isDoubleToday
+          ? t('row.usually', { usualRate: formatRate(merchant.rateBps) })
+          : t('row.donated')
+      }
+    >
+      <View style={styles.details}>
+        <Text variant="caption" color="onSurfaceVariant" style={styles.caption}>
+          {appendDistance(t(`common:category.${category}`), distanceKm)}
         </Text>
+        {isDoubleToday && <MultiplierBadge isToday />}
       </View>
-    </View>
+    </RateRow>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  body: { flex: 1, gap: spacing.xxxs },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -55,5 +44,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxxs,
   },
   caption: { flexShrink: 1 },
-  rate: { alignItems: 'flex-end', maxWidth: '35%' },
 });

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   CategoryIcon,
   ListGroupRow,
   SectionHeader,
-  Text,
   Touchable,
 } from '../../components/common';
-import {
-  describeRateChange,
-  EventRate,
-} from '../../components/events/RateChange';
+import { EventSummary } from '../../components/events/EventSummary';
+import { describeRateChange } from '../../components/events/RateChange';
 import { getRelativeDayName } from '../../components/events/relativeDays';
 import { appendDistance } from '../../components/merchants/descriptions';
-import { MerchantName } from '../../components/merchants/MerchantName';
 import { createThemedStyles } from '../../theme';
 import { formatShortWeekdayDate, formatWeekdayDate } from '../../utils/dates';
 
@@ -63,17 +58,13 @@ export const EventListRow = ({ event, dayCount, isFirst, isLast, onPress }) => {
           style={styles.row}
           pressedStyle={styles.pressed}
         >
-          <CategoryIcon category={event.category} />
-          <View style={styles.body}>
-            <MerchantName
-              name={event.merchantName}
-              isFollowed={event.isFollowed}
-            />
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-              {subtitle}
-            </Text>
-          </View>
-          <EventRate event={event} />
+          <EventSummary
+            event={event}
+            leading={<CategoryIcon category={event.category} />}
+            title={event.merchantName}
+            subtitle={subtitle}
+            isFollowed={event.isFollowed}
+          />
         </Touchable>
       </ListGroupRow>
     </>
@@ -89,13 +80,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   },
   firstToday: { borderTopWidth: 1 },
   lastToday: { borderBottomWidth: 1 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   pressed: { backgroundColor: colors.surfaceMuted },
-  body: { flex: 1, gap: spacing.xxxs },
 }));

@@ -2,19 +2,18 @@ import { getDate } from 'date-fns/getDate';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   IconTile,
   ListGroup,
-  ListItem,
   PromptCard,
   Section,
   Text,
 } from '../../components/common';
-import {
-  describeRateChange,
-  EventRate,
-} from '../../components/events/RateChange';
+import { EventSummary } from '../../components/events/EventSummary';
+import { describeRateChange } from '../../components/events/RateChange';
 import { getRelativeDayName } from '../../components/events/relativeDays';
+import { spacing } from '../../theme';
 import {
   formatShortMonth,
   formatWeekday,
@@ -48,7 +47,7 @@ const EventRow = ({ event }) => {
   const { date, dayCount, title } = event;
   const day = getRelativeDayName(t, dayCount) ?? formatWeekday(date);
   return (
-    <ListItem
+    <View
       accessible
       role="group"
       aria-label={[
@@ -56,11 +55,15 @@ const EventRow = ({ event }) => {
         formatWeekdayDate(date),
         describeRateChange(t, event),
       ].join(', ')}
-      leading={<DateTile date={date} isToday={dayCount === 0} />}
-      title={title}
-      subtitle={t('detail.allDay', { day })}
-      trailing={<EventRate event={event} />}
-    />
+      style={styles.row}
+    >
+      <EventSummary
+        event={event}
+        leading={<DateTile date={date} isToday={dayCount === 0} />}
+        title={title}
+        subtitle={t('detail.allDay', { day })}
+      />
+    </View>
   );
 };
 
@@ -99,3 +102,7 @@ export const EventsSection = ({ events, timeZone }) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,17 +1,17 @@
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, MultiplierBadge, Text } from '../../components/common';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useHasLargeText } from '../../theme';
 import { formatMoney, formatRate } from '../../utils/numbers';
 
-const TodayExample = ({ merchant }) => {
+const TodayExample = ({ merchant, textStyle }) => {
   const { t } = useTranslation('merchants');
   const styles = useStyles();
   const { example, effectiveRateBps, isRateCapped } = merchant;
   return (
     <View style={styles.today}>
       <MultiplierBadge isToday />
-      <Text variant="caption" color="onMultiplierContainer" style={styles.text}>
+      <Text variant="caption" color="onMultiplierContainer" style={textStyle}>
         <Trans
           t={t}
           i18nKey={
@@ -37,13 +37,14 @@ export const RateCard = ({ merchant, charityName }) => {
   const { t } = useTranslation('merchants');
   const styles = useStyles();
   const { example } = merchant;
+  const textStyle = useHasLargeText() ? styles.stackedText : styles.text;
   return (
     <Card isPadded={false}>
       <View accessible style={styles.usual}>
         <Text variant="display" color="textLink">
           {formatRate(merchant.rateBps)}
         </Text>
-        <View style={styles.text}>
+        <View style={textStyle}>
           <Text variant="bodyStrong">
             {t('detail.example', {
               purchase: formatMoney(example.purchaseCents),
@@ -57,7 +58,9 @@ export const RateCard = ({ merchant, charityName }) => {
           </Text>
         </View>
       </View>
-      {merchant.isDoubleToday && <TodayExample merchant={merchant} />}
+      {merchant.isDoubleToday && (
+        <TodayExample merchant={merchant} textStyle={textStyle} />
+      )}
     </Card>
   );
 };
@@ -70,7 +73,8 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     columnGap: spacing.lg,
     padding: spacing.lg,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: spacing.xxxs },
+  text: { flex: 1, gap: spacing.xxxs },
+  stackedText: { width: '100%' },
   today: {
     flexDirection: 'row',
     flexWrap: 'wrap',

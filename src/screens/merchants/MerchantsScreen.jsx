@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   BottomSheet,
   Card,
@@ -18,12 +19,18 @@ import { OriginForm } from './OriginForm';
 import { ResultsBar } from './ResultsBar';
 import { useMerchantFilters } from './useMerchantFilters';
 
+const VIEW_MODE_ICONS = { list: 'format-list-bulleted', map: 'map-outline' };
+// On a narrower phone the icons would push the control under the title.
+const MIN_WIDTH_FOR_ICONS = 350;
+
 const ViewModeControl = props => {
   const { t } = useTranslation('merchants');
-  const options = [
-    { value: 'list', label: t('view.list'), icon: 'format-list-bulleted' },
-    { value: 'map', label: t('view.map'), icon: 'map-outline' },
-  ];
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const options = Object.entries(VIEW_MODE_ICONS).map(([value, icon]) => ({
+    value,
+    label: t(`view.${value}`),
+    icon: hasIcons && icon,
+  }));
   return (
     <SegmentedControl
       label={t('view.label')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Switch, Text, Touchable } from '../../components/common';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 import { formatDistance } from '../../utils/numbers';
 
 /** The origin shown is that of `result`, so it is also true of saved data. */
@@ -14,6 +14,7 @@ export const ResultsBar = ({
   onChangeOrigin,
 }) => {
   const { t } = useTranslation('merchants');
+  const isStacked = useHasLargeText();
   const origin = result?.origin;
   const originText = origin
     ? t(`origin.${origin.type}`, {
@@ -27,7 +28,7 @@ export const ResultsBar = ({
       <Touchable
         accessibilityHint={t('origin.change')}
         onPress={onChangeOrigin}
-        style={styles.summary}
+        style={[styles.summary, isStacked && styles.stackedSummary]}
       >
         {result && (
           <Text
@@ -62,7 +63,6 @@ export const ResultsBar = ({
         label={t('filters.followedOnly')}
         isChecked={inputs.followed}
         onChange={followed => onChange({ followed })}
-        style={styles.followedSwitch}
       />
     </View>
   );
@@ -71,12 +71,13 @@ export const ResultsBar = ({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
   summary: { flex: 1, justifyContent: 'center' },
+  stackedSummary: { minWidth: '100%' },
   origin: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxxs },
   originText: { flexShrink: 1 },
-  followedSwitch: { maxWidth: '50%' },
 });
