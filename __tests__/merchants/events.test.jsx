@@ -36,17 +36,13 @@ test("Followed hides other merchants' events", async () => {
 
   await userEvent.press(screen.getByRole('radio', { name: 'Followed' }));
 
-  expect(
-    await screen.findByText('No double-donation days coming up'),
-  ).toBeVisible();
+  expect(await screen.findByText('No double-donation days yet')).toBeVisible();
 });
 
 test('hides an event that has ended since it was loaded', async () => {
   await renderEvents({ events: [buildEvent({ date: getFixtureDate(-1) })] });
 
-  expect(
-    await screen.findByText('No double-donation days coming up'),
-  ).toBeVisible();
+  expect(await screen.findByText('No double-donation days yet')).toBeVisible();
 });
 
 test.each([

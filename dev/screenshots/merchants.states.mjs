@@ -1,3 +1,4 @@
+import { openMap, waitForMapIdle } from '../../e2e/helpers/map.mjs';
 import { DEMO_SUPPORTER } from '../../server/dev/test-logins.js';
 import {
   captureState,
@@ -88,8 +89,9 @@ captureState('merchants-empty', async ({ page, openDemo }) => {
 captureState('merchants-empty-map', async ({ page, openDemo }) => {
   await editResponse(page, '/merchants', removeItems);
   await openDemo('/merchants');
-  await page.getByRole('radio', { name: 'Map' }).click();
+  await openMap(page);
   await page.getByRole('button', { name: 'Filters' }).click();
+  await waitForMapIdle(page);
   await expect(page.getByText('Widen to 25 km')).toBeVisible();
 });
 

@@ -1,7 +1,13 @@
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconTile, Notice, Text } from '../../components/common';
+import {
+  Button,
+  IconTile,
+  Notice,
+  OfflineFootnote,
+  Text,
+} from '../../components/common';
 import { PostalCodeField } from '../../components/postal/PostalCodeField';
 import { useWriteGuard } from '../../hooks/useOffline';
 import { useLocationPermission } from '../../hooks/useOrigin';
@@ -65,9 +71,7 @@ const PostalCodeForm = ({ savedPostalCode, onSaved }) => {
         lookup={lookup}
         error={fieldState.error?.message}
       />
-      {isWriteDisabled && (
-        <Notice icon="cloud-off-outline" message={disabledMessage} />
-      )}
+      {isWriteDisabled && <OfflineFootnote message={disabledMessage} />}
       <Button
         label={t('origin.submit')}
         disabled={isWriteDisabled}
