@@ -137,7 +137,11 @@ export const MonthlyBarChart = ({ bars, initialMonth }) => {
 };
 
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  chart: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+  chart: {
+    flexDirection: 'row',
+    marginTop: spacing.xs,
+    marginHorizontal: -spacing.xs,
+  },
   column: { flex: 1, gap: spacing.xs },
   selectedColumn: { zIndex: 1 },
   touchArea: { zIndex: 2 },
