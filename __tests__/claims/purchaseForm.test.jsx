@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { format, startOfYesterday } from 'date-fns';
+import { format } from 'date-fns/format';
+import { startOfYesterday } from 'date-fns/startOfYesterday';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildCard } from '../../dev/in-memory-server/cards';
 import { pressButton } from '../helpers/pressButton';
