@@ -25,6 +25,8 @@ const YEAR_OPTIONS = [
   { label: '2027', value: 2027 },
 ];
 
+const YearPicker = props => <PickerChip label="Year" value={2027} {...props} />;
+
 /** Also flushes the asynchronous read of the reduced motion setting. */
 const renderComponent = async element => {
   render(element, { wrapper: FakeSafeAreaProvider });
@@ -56,12 +58,7 @@ test.each([
   async (itemValue, expectedValue) => {
     const onChange = jest.fn();
     await renderComponent(
-      <PickerChip
-        label="Year"
-        options={YEAR_OPTIONS}
-        value={2027}
-        onChange={onChange}
-      />,
+      <YearPicker options={YEAR_OPTIONS} onChange={onChange} />,
     );
 
     await userEvent.press(screen.getByRole('combobox', { name: 'Year' }));
@@ -74,21 +71,11 @@ test.each([
 test('PickerChip reports no change when its options change', async () => {
   const onChange = jest.fn();
   await renderComponent(
-    <PickerChip
-      label="Year"
-      options={YEAR_OPTIONS}
-      value={2027}
-      onChange={onChange}
-    />,
+    <YearPicker options={YEAR_OPTIONS} onChange={onChange} />,
   );
 
   screen.rerender(
-    <PickerChip
-      label="Year"
-      options={YEAR_OPTIONS.slice(1)}
-      value={2027}
-      onChange={onChange}
-    />,
+    <YearPicker options={YEAR_OPTIONS.slice(1)} onChange={onChange} />,
   );
 
   expect(onChange).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 export { gradients } from './gradients';
 export { illustrationColors } from './illustrationColors';
 export { durations, radii, sizes, spacing } from './layout';
-export { easeOut, useReducedMotion, useTimingValue } from './motion';
+export { useReducedMotion, useTimingValue } from './motion';
 export { darkTheme, lightTheme } from './themes';
 export { categoryAppearances, statusAppearances, tones } from './tones';
 export { fonts, typography } from './typography';

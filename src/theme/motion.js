@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
-export const easeOut = Easing.out(Easing.cubic);
+const easeOut = Easing.out(Easing.cubic);
 
 let isMotionReduced = false;
 const listeners = new Set();

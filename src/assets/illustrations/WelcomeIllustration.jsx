@@ -9,8 +9,6 @@ import {
   TreeShape,
 } from './storefronts';
 
-export const WELCOME_ASPECT_RATIO = 390 / 276;
-
 const PaymentCardShape = () => (
   <G transform="translate(20 146) rotate(-14) scale(0.94)">
     <Rect

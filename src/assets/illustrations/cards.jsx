@@ -17,11 +17,11 @@ const DIGIT_POSITIONS = [
   116, 125, 134, 143, 160, 169, 178, 187, 204, 213, 222, 231,
 ];
 
-export const SecureCardIllustration = ({ height = 172 }) => {
+export const SecureCardIllustration = () => {
   const { colors } = useTheme();
   const gradientId = useId();
   return (
-    <Svg width="100%" height={height} viewBox="50 0 290 172" aria-hidden>
+    <Svg width="100%" height={172} viewBox="50 0 290 172" aria-hidden>
       <GradientDefinition id={gradientId} stops={gradients.header} />
       <Circle cx={195} cy={86} r={84} fill={colors.illustrationBackdrop} />
       <G transform="rotate(5 195 86)">

@@ -11,7 +11,4 @@ export {
   EmptyResultsIllustration,
 } from './placeholders';
 export { GradientDefinition } from './shapes';
-export {
-  WELCOME_ASPECT_RATIO,
-  WelcomeIllustration,
-} from './WelcomeIllustration';
+export { WelcomeIllustration } from './WelcomeIllustration';

@@ -14,7 +14,6 @@ const VARIANTS = {
     foreground: 'onGradientSurface',
     background: 'gradientSurface',
   },
-  onGradientMuted: { foreground: 'onGradient', background: 'gradientControl' },
 };
 const DISABLED_VARIANT = {
   foreground: 'onSurfaceVariant',

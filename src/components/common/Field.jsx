@@ -68,7 +68,7 @@ export const FieldValue = ({
   return (
     <FieldBox {...boxProps}>
       <Text
-        variant="input"
+        variant={value ? 'input' : 'body'}
         color={value ? 'onSurface' : 'onSurfaceVariant'}
         numberOfLines={1}
         style={styles.value}

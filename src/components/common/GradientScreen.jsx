@@ -16,7 +16,6 @@ export const GradientScreen = ({
   ringsCenter = DEFAULT_RINGS_CENTER,
   isRefreshing = false,
   onRefresh,
-  testID,
   children,
 }) => {
   const styles = useStyles();
@@ -32,7 +31,7 @@ export const GradientScreen = ({
   });
 
   return (
-    <View testID={testID} style={styles.screen}>
+    <View style={styles.screen}>
       <FocusedStatusBar isOnGradient />
       <Animated.ScrollView
         ref={scrollViewRef}

@@ -42,7 +42,6 @@ export const Screen = ({
   onRefresh,
   scrollRef,
   contentStyle,
-  testID,
   children,
 }) => {
   const styles = useStyles();
@@ -53,7 +52,6 @@ export const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      testID={testID}
       style={[
         styles.screen,
         {

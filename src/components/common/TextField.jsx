@@ -53,11 +53,7 @@ export const TextField = ({
       hintColor={hintColor}
       style={style}
     >
-      <FieldBox
-        isFocused={isFocused}
-        hasError={Boolean(error)}
-        disabled={inputProps.readOnly}
-      >
+      <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
         {leading}
         <ThemedTextInput
           aria-label={label}
