@@ -55,8 +55,8 @@ test("check 9: with location denied, merchants are sorted from the postal code's
 
   await expect(page.getByText('Near 97214, Portland')).toBeVisible();
   await expect(page.getByRole('button', { name: suffix })).toHaveText([
-    /Near.*1\.1 km/,
-    /Middle.*3\.3 km/,
-    /Far.*5\.6 km/,
+    /Near.*1\.1\skm/,
+    /Middle.*3\.3\skm/,
+    /Far.*5\.6\skm/,
   ]);
 });

@@ -65,6 +65,7 @@ export const MapResults = ({
             title={emptyResult.title}
             message={emptyResult.message}
             action={emptyResult.action}
+            style={styles.emptyCard}
           />
         )}
         {isListPartial && mapQuery.isLoadingError && (
@@ -93,4 +94,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     pointerEvents: 'box-none',
   },
   toggle: { alignSelf: 'flex-end' },
+  emptyCard: { borderWidth: 1, borderColor: colors.border },
 }));
