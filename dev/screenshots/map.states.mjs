@@ -1,8 +1,8 @@
 import { openMap, waitForMapIdle } from '../../e2e/helpers/map.mjs';
 import { captureState, editResponse, expect } from './capture.mjs';
 
-const RATE_MARKER_NAME = /, gives /;
-const LARGE_CLUSTER_NAME = /^\d{2} merchants/;
+const DOUBLE_DAY_MARKER_NAME = /today, a double-donation day$/;
+const DOUBLE_DAY_CLUSTER_NAME = /merchants, with a double-donation day/;
 
 async function pressMarker(page, name) {
   await page
@@ -21,15 +21,16 @@ captureState('map-overview', async ({ page, openDemo }) => {
 captureState('map-cluster-opened', async ({ page, openDemo }) => {
   await openDemo('/merchants');
   await openMap(page);
-  await pressMarker(page, LARGE_CLUSTER_NAME);
+  await pressMarker(page, DOUBLE_DAY_CLUSTER_NAME);
 });
 
 captureState('map-selected', async ({ page, openDemo }) => {
   await openDemo('/merchants');
   await openMap(page);
-  await pressMarker(page, LARGE_CLUSTER_NAME);
-  await pressMarker(page, /merchants, with a double-donation day/);
-  await pressMarker(page, RATE_MARKER_NAME);
+  while ((await page.getByLabel(DOUBLE_DAY_MARKER_NAME).count()) === 0) {
+    await pressMarker(page, DOUBLE_DAY_CLUSTER_NAME);
+  }
+  await pressMarker(page, DOUBLE_DAY_MARKER_NAME);
 });
 
 captureState('map-shared-address', async ({ page, openDemo }) => {
