@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { watchAppFocus, watchConnection } from './src/api/connectivity';
@@ -8,10 +8,12 @@ import { ToastHost } from './src/components/app/ToastHost';
 import { PlatformContext } from './src/context/PlatformContext';
 import { SessionProvider } from './src/context/SessionContext';
 import { i18n } from './src/i18n';
+import { createLinking } from './src/routes/linking';
 import { RootNavigator } from './src/routes/RootNavigator';
 
 export const App = ({ platform }) => {
   const { apiUrl, hideSplashScreen, SafeAreaProvider } = platform;
+  const [linking] = useState(createLinking);
 
   useEffect(() => watchConnection(apiUrl), [apiUrl]);
   useEffect(() => watchAppFocus(), []);
@@ -29,7 +31,7 @@ export const App = ({ platform }) => {
           <SafeAreaProvider>
             <ErrorBoundary onError={handleRenderError}>
               <SessionProvider>
-                <RootNavigator />
+                <RootNavigator linking={linking} />
               </SessionProvider>
             </ErrorBoundary>
             <ToastHost />

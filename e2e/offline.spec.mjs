@@ -64,6 +64,7 @@ test('a cold start without a connection opens on saved data', async ({
 
 test('a donation recorded while offline appears on reconnect', async ({
   page,
+  api,
   purchase,
   donationRows,
 }) => {

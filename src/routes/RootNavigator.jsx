@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
 import { createThemedStyles, darkTheme, lightTheme, useTheme } from '../theme';
-import { linking } from './linking';
 import { SignedInNavigator, SignedOutNavigator } from './StackNavigators';
 
 const createNavigationTheme = (baseTheme, { colors }) => ({
@@ -27,7 +26,7 @@ const NAVIGATION_THEMES = {
   dark: createNavigationTheme(DarkTheme, darkTheme),
 };
 
-export const RootNavigator = () => {
+export const RootNavigator = ({ linking }) => {
   const { hideSplashScreen } = usePlatform();
   const session = useSession();
   const theme = useTheme();

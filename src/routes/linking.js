@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { stackScreens, tabScreens } from './screens';
 
 const getPathsByName = screens =>
@@ -7,7 +8,7 @@ const getPathsByName = screens =>
       .map(screen => [screen.name, screen.path]),
   );
 
-export const linking = {
+const LINKING_OPTIONS = {
   prefixes: ['nearkind://'],
   config: {
     // Puts the tabs under a linked screen, so that Back has a destination.
@@ -21,4 +22,15 @@ export const linking = {
       ...getPathsByName(stackScreens),
     },
   },
+};
+
+/** The navigator mounts again for each session, and only its first mount may open the launch URL. */
+export const createLinking = () => {
+  let hasReadLaunchUrl = false;
+  const getInitialURL = () => {
+    const launchUrl = hasReadLaunchUrl ? null : Linking.getInitialURL();
+    hasReadLaunchUrl = true;
+    return launchUrl;
+  };
+  return { ...LINKING_OPTIONS, getInitialURL };
 };
