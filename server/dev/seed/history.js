@@ -75,7 +75,7 @@ async function replayVisit(dependencies, demo, { visitIndex, slot }) {
   const time = slot.contains(daytime) ? daytime : slot.start;
   dependencies.clock.setTime(time);
 
-  if (visitIndex % 8 === 2 && !time.hasSame(demo.today, 'day')) {
+  if (visitIndex % 8 === 6 && !time.hasSame(demo.today, 'day')) {
     await createEvent(dependencies, {
       merchantId: merchant.id,
       date: time.toISODate(),
@@ -115,10 +115,10 @@ function buildPurchases({ supporter, otherCards }, { visitIndex, time }) {
 }
 
 function getRefundedCents(visitIndex, amountCents) {
-  if (visitIndex % 20 === 1) {
+  if (visitIndex % 20 === 13) {
     return amountCents;
   }
-  return visitIndex % 20 === 3 ? 1200 : 0;
+  return visitIndex % 20 === 17 ? 1200 : 0;
 }
 
 async function collectSettlements(dependencies, time) {
