@@ -40,8 +40,8 @@ test.each([
 });
 
 test.each([
-  ['en-US', '0.4 km'],
-  ['de-DE', '0,4 km'],
+  ['en-US', '0.4\u00a0km'],
+  ['de-DE', '0,4\u00a0km'],
 ])('formats a distance in %s', (locale, expected) => {
   setDeviceLocale(locale);
 

@@ -25,4 +25,5 @@ export const formatMoney = cents => formatDollars(cents / CENTS_PER_DOLLAR);
 export const formatRate = rateBps => formatPercent(rateBps / BPS_PER_UNIT);
 
 /** The SI symbol is the same in every locale, and Hermes supports the `unit` style only in part. */
-export const formatDistance = distanceKm => `${formatTenths(distanceKm)} km`;
+export const formatDistance = distanceKm =>
+  `${formatTenths(distanceKm)}\u00a0km`;
