@@ -10,11 +10,20 @@ import {
   Text,
   TextLink,
 } from '../../components/common';
-import { durations, radii, spacing, useTimingValue } from '../../theme';
+import {
+  durations,
+  radii,
+  spacing,
+  typography,
+  useTimingValue,
+} from '../../theme';
 import { formatMoney } from '../../utils/numbers';
 import { getTotalCaption } from './totalCaption';
 
 export const HEART_CENTER = { right: 60, bottom: 99 };
+
+/** The longest amount that fits beside the heart at a screen width of 320. */
+const FULL_SIZE_CHARACTER_COUNT = 7;
 
 /** Counts the increases of `totalCents`. One that occurs on another screen counts on return. */
 const useIncreaseCount = totalCents => {
@@ -28,6 +37,23 @@ const useIncreaseCount = totalCents => {
     });
   }
   return previous.increaseCount;
+};
+
+const TotalAmount = ({ totalCents }) => {
+  const amount = formatMoney(totalCents);
+  const sizeRatio = Math.min(FULL_SIZE_CHARACTER_COUNT / amount.length, 1);
+  return (
+    <Text
+      testID="year-total"
+      variant="display"
+      color="onGradient"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={{ fontSize: typography.display.fontSize * sizeRatio }}
+    >
+      {amount}
+    </Text>
+  );
 };
 
 const AnimatedHeart = ({ isFilled, isCelebrating }) => {
@@ -82,15 +108,7 @@ export const YearTotal = ({ query, hasNoCard, now }) => {
         )}
         {summary && (
           <>
-            <Text
-              testID="year-total"
-              variant="display"
-              color="onGradient"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatMoney(summary.totalCents)}
-            </Text>
+            <TotalAmount totalCents={summary.totalCents} />
             <Text variant="caption" color="onGradient">
               {getTotalCaption(t, { summary, hasNoCard, now })}
             </Text>
