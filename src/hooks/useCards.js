@@ -3,6 +3,7 @@ import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
 import {
   createCardSetup,
+  fetchCardHistory,
   fetchCards,
   linkCard,
   removeCard,
@@ -13,6 +14,15 @@ export const useCards = () => {
   return useQuery({
     queryKey: queryKeys.cards,
     queryFn: () => fetchCards(httpClient),
+  });
+};
+
+/** Every card that the supporter has linked, removed ones included. */
+export const useCardHistory = () => {
+  const { httpClient } = useSession();
+  return useQuery({
+    queryKey: queryKeys.cardHistory,
+    queryFn: () => fetchCardHistory(httpClient),
   });
 };
 

@@ -1,39 +1,12 @@
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
-  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { CURSOR_PAGINATION, getPageItems } from '../api/pagination';
 import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
-import {
-  checkPurchase,
-  fetchCardHistory,
-  fetchClaims,
-  fileClaim,
-  searchMerchants,
-} from '../services/claims';
-
-/** Searches by name at any distance, paused merchants included. */
-export const useMerchantSearch = query => {
-  const { httpClient } = useSession();
-  return useQuery({
-    queryKey: queryKeys.merchants.search(query),
-    queryFn: () => searchMerchants(httpClient, query),
-    placeholderData: keepPreviousData,
-  });
-};
-
-/** Every card that the supporter has linked, removed ones included. */
-export const useCardHistory = () => {
-  const { httpClient } = useSession();
-  return useQuery({
-    queryKey: queryKeys.cardHistory,
-    queryFn: () => fetchCardHistory(httpClient),
-  });
-};
+import { checkPurchase, fetchClaims, fileClaim } from '../services/claims';
 
 export const useCheckPurchase = () => {
   const { httpClient } = useSession();
@@ -68,3 +41,6 @@ export const useFileClaim = () => {
       queryClient.invalidateQueries({ queryKey: queryKeys.claims }),
   });
 };
+
+export { useCardHistory } from './useCards';
+export { useMerchantSearch } from './useMerchants';

@@ -11,6 +11,7 @@ import {
   fetchMapMerchants,
   fetchMerchant,
   fetchMerchants,
+  searchMerchants,
 } from '../services/merchants';
 import { expireDoubleDay } from '../utils/merchantDates';
 import { findCachedMerchant } from './merchantCache';
@@ -74,4 +75,14 @@ export const useMerchant = merchantId => {
   const merchant =
     detailQuery.data ?? findCachedMerchant(queryClient, merchantId);
   return { merchant: merchant && expireDoubleDay(merchant), detailQuery };
+};
+
+/** Searches by name at any distance, paused merchants included. */
+export const useMerchantSearch = query => {
+  const { httpClient } = useSession();
+  return useQuery({
+    queryKey: queryKeys.merchants.search(query),
+    queryFn: () => searchMerchants(httpClient, query),
+    placeholderData: keepPreviousData,
+  });
 };

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { queryKeys } from '../api/queryKeys';
 import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
-import { updatePrefs } from '../services/notifications';
+import { updatePreferences } from '../services/preferences';
 import { useIsOffline } from './useOffline';
 
 const subscribeToAppState = listener => {
@@ -32,7 +32,9 @@ export const usePushConnection = () => {
     queryKey: queryKeys.pushRegistration,
     queryFn: async () => {
       await push.initializeCursor({ httpClient, userId });
-      return updatePrefs(httpClient, { pushToken: await push.getToken() });
+      return updatePreferences(httpClient, {
+        pushToken: await push.getToken(),
+      });
     },
     enabled: canConnect,
     retry: true,

@@ -1,11 +1,10 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { queryKeys } from '../api/queryKeys';
 import { usePlatform } from '../context/PlatformContext';
 import { showInfoToast, showSuccessToast } from '../utils/toast';
-import { useMarkNotificationRead } from './useNotifications';
+import { useOpenNotification } from './useOpenNotification';
 
 // A reconnection delivers its backlog at once; one refetch serves all of it.
 const REFRESH_DEBOUNCE_MS = 50;
@@ -23,22 +22,6 @@ const STALE_KEYS_BY_TYPE = {
   card_expired: [queryKeys.cards],
   charity_closed: [queryKeys.charities.all],
   claim_answered: [queryKeys.claims],
-};
-
-/** Returns the function that opens a notification's screen and marks it as read. */
-export const useOpenNotification = () => {
-  const linkTo = useLinkTo();
-  const { mutate: markRead } = useMarkNotificationRead();
-  return useCallback(
-    ({ path, notificationId }) => {
-      linkTo(path);
-      // A scheduled double day has no inbox entry yet.
-      if (notificationId) {
-        markRead(notificationId);
-      }
-    },
-    [linkTo, markRead],
-  );
 };
 
 /** Refreshes the data that a notification changed, shows its banner, and handles taps. */
@@ -75,3 +58,5 @@ export const usePushMessages = () => {
     [push, staleKeys, invalidateStaleKeys, openNotification],
   );
 };
+
+export { useOpenNotification };

@@ -27,15 +27,3 @@ export const fetchReminders = async httpClient => {
   const response = await httpClient.get('/notifications/reminders');
   return response.data.items;
 };
-
-/** @returns {Promise<Schemas['NotificationPrefs']>} */
-export const fetchPrefs = async httpClient => {
-  const response = await httpClient.get('/prefs');
-  return response.data;
-};
-
-/** @returns {Promise<Schemas['NotificationPrefs']>} */
-export const updatePrefs = async (httpClient, changes) => {
-  const response = await httpClient.patch('/prefs', changes);
-  return response.data;
-};

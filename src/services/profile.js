@@ -1,12 +1,12 @@
-/** @typedef {import('../api/schema').components['schemas']['User']} User */
+/** @typedef {import('../api/schema').components['schemas']} Schemas */
 
-/** @returns {Promise<User>} */
+/** @returns {Promise<Schemas['User']>} */
 export const fetchProfile = async httpClient => {
   const response = await httpClient.get('/me');
   return response.data;
 };
 
-/** @returns {Promise<User>} */
+/** @returns {Promise<Schemas['User']>} */
 export const updateProfile = async (httpClient, changes) => {
   const response = await httpClient.patch('/me', changes);
   return response.data;

@@ -1,5 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import { intlFormat } from 'date-fns/intlFormat';
+import { isThisYear } from 'date-fns/isThisYear';
 import { createFormatter, getDeviceLocale } from './locale';
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}(-\d{2})?$/;
@@ -36,6 +37,10 @@ export const formatMonthDay = createDateFormatter({
   month: 'short',
   day: 'numeric',
 });
+
+/** "Nov 19" for an instant in the current year, otherwise "Nov 19, 2026". */
+export const formatRecentDate = instant =>
+  isThisYear(instant) ? formatMonthDay(instant) : formatDate(instant);
 
 /** "Thu, Nov 19" */
 export const formatShortWeekdayDate = createDateFormatter({
