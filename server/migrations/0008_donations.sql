@@ -1,11 +1,14 @@
 -- Up Migration
 
+-- A foreign key costs a query for each row. transaction_id, merchant_id and the ids in
+-- ledger_entries have none: an import writes them together with the rows that they reference,
+-- those rows cannot be deleted, and reconciliation checks each reference.
 CREATE TABLE donations (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   -- NULL after the supporter's account is deleted.
   user_id bigint REFERENCES users,
-  transaction_id bigint NOT NULL UNIQUE REFERENCES transactions,
-  merchant_id bigint NOT NULL REFERENCES merchants,
+  transaction_id bigint NOT NULL UNIQUE,
+  merchant_id bigint NOT NULL,
   charity_id bigint NOT NULL REFERENCES charities,
   occurred_at timestamptz NOT NULL,
   created_at timestamptz NOT NULL,
@@ -41,7 +44,7 @@ CREATE INDEX donation_status_history_donation ON donation_status_history (donati
 -- A donation's entries sum to its net_donation_cents. Writers hold the merchant's advisory lock.
 CREATE TABLE ledger_entries (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  donation_id bigint NOT NULL REFERENCES donations,
+  donation_id bigint NOT NULL,
   merchant_id bigint NOT NULL,
   charity_id bigint NOT NULL,
   created_at timestamptz NOT NULL,
@@ -60,6 +63,10 @@ END
 $$;
 
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON ledger_entries
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+CREATE TRIGGER reject_deletion BEFORE DELETE OR TRUNCATE ON donations
+  FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
+CREATE TRIGGER reject_deletion BEFORE DELETE OR TRUNCATE ON transactions
   FOR EACH STATEMENT EXECUTE FUNCTION reject_modification();
 
 -- Running totals, written with the ledger, so that reading a charity's total does not scan its

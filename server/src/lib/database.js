@@ -118,7 +118,17 @@ export function updateRow(db, table, id, fields) {
 
 /** Returns one array for each of `keys`: the parameters of an `unnest` over `rows`. */
 export function extractColumns(rows, keys) {
-  return keys.map(key => rows.map(row => row[key]));
+  return keys.map(key => encodeArray(rows.map(row => row[key])));
+}
+
+/**
+ * Returns an array parameter for the scalars in `values`. JSON without escapes
+ * differs from an array literal only in its brackets, and is much faster to
+ * build than pg's own literal. pg encodes the arrays that need escapes.
+ */
+export function encodeArray(values) {
+  const json = JSON.stringify(values);
+  return json.includes('\\') ? values : `{${json.slice(1, -1)}}`;
 }
 
 /** Escapes `text` so that %, _ and \ are literal in a LIKE pattern. */

@@ -1,6 +1,7 @@
 import { recordDonations, refundDonations } from '../ledger/service.js';
 import { loadCardholders } from './matching-context.js';
 import {
+  filterRefundedFeedRefs,
   findRefundedPurchases,
   insertRefunds,
   saveRefundedCents,
@@ -17,23 +18,37 @@ import {
 } from './transaction-repository.js';
 
 /**
- * Stores one chunk of valid feed rows. `run` is the state of the whole import;
- * this updates its `report`, `charityTotals`, `donationsById` and `latestPurchaseMs`.
+ * Stores one chunk of valid feed rows. It updates the whole import's
+ * `report`, `charityTotals`, `donationsById` and `latestPurchaseMs` in `importState`.
  */
-export async function importChunk(client, run, rows) {
-  const { purchases, refunds } = await deduplicateRows(client, run, rows);
+export async function importChunk(client, importState, rows) {
+  const { purchases, refunds } = await deduplicateRows(
+    client,
+    importState,
+    rows,
+  );
   if (purchases.length > 0) {
-    await storePurchases(client, run, purchases);
+    await storePurchases(client, importState, purchases);
   }
   if (refunds.length > 0) {
-    run.report.refundCount += await insertRefunds(client, { ...run, refunds });
+    importState.report.refundCount += await insertRefunds(client, {
+      ...importState,
+      refunds,
+    });
   }
-  // New purchases are included, because their refunds may have arrived first.
+  // A refund may have arrived before its purchase.
+  const earlyRefundRefs = await filterRefundedFeedRefs(
+    client,
+    importState.merchantId,
+    purchases.map(purchase => purchase.feedRef),
+  );
   const feedRefs = new Set([
-    ...purchases.map(purchase => purchase.feedRef),
+    ...earlyRefundRefs,
     ...refunds.map(refund => refund.originalFeedRef),
   ]);
-  await applyRefunds(client, run, [...feedRefs]);
+  if (feedRefs.size > 0) {
+    await applyRefunds(client, importState, [...feedRefs]);
+  }
 }
 
 /** Returns the new purchases, and the refunds that `rows` report in either form. */
@@ -84,17 +99,17 @@ function listCumulativeRefunds(rows) {
   return [...refunds.values()];
 }
 
-async function storePurchases(client, run, purchases) {
-  run.latestPurchaseMs = Math.max(
-    run.latestPurchaseMs ?? 0,
+async function storePurchases(client, importState, purchases) {
+  importState.latestPurchaseMs = Math.max(
+    importState.latestPurchaseMs ?? 0,
     ...purchases.map(purchase => purchase.occurredAtMs),
   );
-  await loadCardholders(client, run.matchingContext, purchases);
+  await loadCardholders(client, importState.matchingContext, purchases);
   const evaluations = purchases.map(purchase =>
-    evaluatePurchase(purchase, run.matchingContext),
+    evaluatePurchase(purchase, importState.matchingContext),
   );
   const transactionIds = await insertTransactions(client, {
-    ...run,
+    ...importState,
     purchases,
     evaluations,
   });
@@ -105,26 +120,33 @@ async function storePurchases(client, run, purchases) {
       donation.transactionId = transactionIds.get(purchases[index].feedRef);
       donations.push(donation);
     } else {
-      run.report.unqualifiedCounts[unqualifiedReason] += 1;
+      importState.report.unqualifiedCounts[unqualifiedReason] += 1;
     }
   });
   if (donations.length > 0) {
-    await storeDonations(client, run, donations);
+    await storeDonations(client, importState, donations);
   }
 }
 
-async function storeDonations(client, run, donations) {
-  const donationIds = await recordDonations(client, { ...run, donations });
+async function storeDonations(client, importState, donations) {
+  const donationIds = await recordDonations(client, {
+    ...importState,
+    donations,
+  });
   for (const donation of donations) {
     donation.id = donationIds.get(donation.transactionId);
     donation.refundedCents = 0;
     donation.netDonationCents = donation.donationCents;
-    run.donationsById.set(donation.id, donation);
+    importState.donationsById.set(donation.id, donation);
   }
 }
 
-async function applyRefunds(client, run, feedRefs) {
-  const stored = await findRefundedPurchases(client, run.merchantId, feedRefs);
+async function applyRefunds(client, importState, feedRefs) {
+  const stored = await findRefundedPurchases(
+    client,
+    importState.merchantId,
+    feedRefs,
+  );
   const purchases = stored.flatMap(purchase => {
     const refundedCents = calculateRefundedCents(purchase);
     return refundedCents > purchase.refundedCents
@@ -141,10 +163,13 @@ async function applyRefunds(client, run, feedRefs) {
       .filter(purchase => purchase.donationId !== null)
       .map(purchase => [purchase.donationId, purchase.refundedCents]),
   );
-  const changes = await refundDonations(client, { ...run, refundedCentsById });
+  const changes = await refundDonations(client, {
+    ...importState,
+    refundedCentsById,
+  });
   for (const { id, refundedCents, netDonationCents } of changes) {
-    if (run.donationsById.has(id)) {
-      Object.assign(run.donationsById.get(id), {
+    if (importState.donationsById.has(id)) {
+      Object.assign(importState.donationsById.get(id), {
         refundedCents,
         netDonationCents,
       });

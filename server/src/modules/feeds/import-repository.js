@@ -6,18 +6,6 @@ const SELECT_IMPORTS = `
   SELECT feed_imports.*, merchants.name AS merchant_name
   FROM feed_imports JOIN merchants ON merchants.id = feed_imports.merchant_id`;
 
-export async function getFeedMerchant(db, merchantId) {
-  const merchant = await queryRow(
-    db,
-    'SELECT id, name, time_zone FROM merchants WHERE id = $1',
-    [merchantId],
-  );
-  if (!merchant) {
-    throw new NotFoundError('Merchant', merchantId);
-  }
-  return merchant;
-}
-
 export async function getFeedImport(db, importId) {
   const row = await queryRow(
     db,

@@ -1,4 +1,4 @@
-import { queryRows } from '../../lib/database.js';
+import { encodeArray, queryRows } from '../../lib/database.js';
 
 /** Loads what `evaluatePurchase` needs about the merchant. `loadCardholders` adds the rest. */
 export async function loadMatchingContext(client, merchantId) {
@@ -28,6 +28,11 @@ export async function loadMatchingContext(client, merchantId) {
  */
 export async function loadCardholders(client, context, purchases) {
   const { periodsByFingerprint, periodsByUserId } = context;
+  const fingerprints = listMissingKeys(
+    periodsByFingerprint,
+    purchases,
+    'cardFingerprint',
+  );
   const cardPeriods = await queryRows(
     client,
     `SELECT period.*
@@ -37,7 +42,7 @@ export async function loadCardholders(client, context, purchases) {
        WHERE card_periods.fingerprint = input.fingerprint AND users.deleted_at IS NULL
        FOR KEY SHARE OF users
      ) AS period`,
-    [listMissingKeys(periodsByFingerprint, purchases, 'cardFingerprint')],
+    [encodeArray(fingerprints)],
   );
   if (cardPeriods.length === 0) {
     return;

@@ -1,4 +1,9 @@
-import { extractColumns, queryRow, queryRows } from '../../lib/database.js';
+import {
+  encodeArray,
+  extractColumns,
+  queryRow,
+  queryRows,
+} from '../../lib/database.js';
 
 /**
  * Stores refund rows, and cumulative figures (no `feedRef`) that exceed the
@@ -28,6 +33,17 @@ export async function insertRefunds(client, { merchantId, importId, refunds }) {
   return rowCount;
 }
 
+/** Returns those of `feedRefs` that a stored refund refers to. */
+export async function filterRefundedFeedRefs(client, merchantId, feedRefs) {
+  const refunds = await queryRows(
+    client,
+    `SELECT original_feed_ref FROM refunds
+     WHERE merchant_id = $1 AND original_feed_ref = ANY($2) AND NOT is_voided`,
+    [merchantId, encodeArray(feedRefs)],
+  );
+  return refunds.map(refund => refund.originalFeedRef);
+}
+
 /** Returns the stored purchases among `feedRefs` that have refunds, with both refund totals. */
 export function findRefundedPurchases(client, merchantId, feedRefs) {
   return queryRows(
@@ -46,7 +62,7 @@ export function findRefundedPurchases(client, merchantId, feedRefs) {
        WHERE merchant_id = $1 AND feed_ref = refund.original_feed_ref AND NOT is_voided
        LIMIT 1
      ) AS purchase`,
-    [merchantId, feedRefs],
+    [merchantId, encodeArray(feedRefs)],
   );
 }
 

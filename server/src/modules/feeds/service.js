@@ -5,9 +5,10 @@ import { ConflictError } from '../../lib/errors.js';
 import { lockMerchant } from '../../lib/locks.js';
 import { createCharityTotals } from '../ledger/charity-totals.js';
 import { voidDonations } from '../ledger/service.js';
+import { getMerchant } from '../merchants/repository.js';
 import { notifyDonationsRecorded } from '../notifications/service.js';
 import { importChunk } from './chunk-import.js';
-import { getFeedImport, getFeedMerchant } from './import-repository.js';
+import { getFeedImport } from './import-repository.js';
 import { loadMatchingContext } from './matching-context.js';
 import { parseFeed } from './parser.js';
 import {
@@ -22,7 +23,7 @@ export async function importFeed(
   { pool, clock },
   { merchantId, body, isDryRun = false },
 ) {
-  const merchant = await getFeedMerchant(pool, merchantId);
+  const merchant = await getMerchant(pool, merchantId);
   const feed = await parseFeed(body, {
     timeZone: merchant.timeZone,
     now: clock.now(),
@@ -45,7 +46,7 @@ async function storeFeed(client, { merchant, feed, now }) {
     createdAt: now,
   });
   const report = createReport(feed);
-  const run = {
+  const importState = {
     merchantId: merchant.id,
     importId,
     now,
@@ -56,18 +57,19 @@ async function storeFeed(client, { merchant, feed, now }) {
     latestPurchaseMs: null,
   };
   for await (const rows of iterateChunks(feed.rows)) {
-    await importChunk(client, run, rows);
+    await importChunk(client, importState, rows);
   }
 
-  const donations = [...run.donationsById.values()];
+  const donations = [...importState.donationsById.values()];
   report.donationCount = donations.length;
   report.donationCents = sumBy(donations, 'netDonationCents');
   await updateRow(client, 'feed_imports', importId, {
     report: redactReport(report),
-    latestPurchaseAt: run.latestPurchaseMs && new Date(run.latestPurchaseMs),
+    latestPurchaseAt:
+      importState.latestPurchaseMs && new Date(importState.latestPurchaseMs),
   });
   const summaries = summarizeBySupporter(donations);
-  await run.charityTotals.saveTotals(client);
+  await importState.charityTotals.saveTotals(client);
   await notifyDonationsRecorded(client, { merchant, summaries, now });
   return { importId, report };
 }

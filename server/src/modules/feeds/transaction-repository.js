@@ -1,4 +1,4 @@
-import { extractColumns, queryRows } from '../../lib/database.js';
+import { encodeArray, extractColumns, queryRows } from '../../lib/database.js';
 import { buildPage, decodeCursor } from '../../lib/pagination.js';
 
 /**
@@ -20,7 +20,7 @@ export function findStoredRows(client, merchantId, feedRefs) {
        FROM refunds WHERE merchant_id = $1 AND feed_ref = input.feed_ref AND NOT is_voided
        LIMIT 1
      ) AS stored`,
-    [merchantId, feedRefs],
+    [merchantId, encodeArray(feedRefs)],
   );
 }
 
@@ -70,6 +70,7 @@ export async function voidTransactions(client, importId) {
   return donations.map(donation => donation.id);
 }
 
+/** The feedRef index starts with merchant_id, so a feedRef is looked up once for each merchant. */
 export async function listTransactions(
   db,
   { merchantId, importId, feedRef, unqualifiedReason, cursor, limit },

@@ -12,7 +12,7 @@ const SEARCH_BY_NAME = prepareSearch(
   "search_name LIKE (SELECT '%' || normalize_search_text($2) || '%')",
 );
 
-const LIST_FAMILIAR = prepareSearch(
+const LIST_FOLLOWED_OR_VISITED = prepareSearch(
   `merchants.id IN (
      SELECT merchant_id FROM follows WHERE user_id = $1
      UNION SELECT merchant_id FROM donations WHERE user_id = $1
@@ -30,7 +30,7 @@ export async function searchMerchants(
   const [rank = -1, distanceKm = 0, id = 0] = decodeCursor(cursor, RankCursor);
   const rows = await queryRows(
     db,
-    query.trim() ? SEARCH_BY_NAME : LIST_FAMILIAR,
+    query.trim() ? SEARCH_BY_NAME : LIST_FOLLOWED_OR_VISITED,
     [userId, escapeLikePattern(query), rank, distanceKm, id, limit + 1],
   );
   return buildPage(rows, limit, row => [row.rank, row.distanceKm, row.id]);
