@@ -1,4 +1,4 @@
-import { FakeDatePicker } from './DatePicker';
+import { FakeDatePicker } from './FakeDatePicker';
 import { FakeMapView } from './FakeMapView';
 import { FakeSafeAreaProvider } from './FakeSafeAreaProvider';
 import { FakeWebView } from './FakeWebView';

@@ -10,7 +10,7 @@ export const createFakePermissions = ({
       status = status === 'denied' ? requestResult : status;
       return status;
     },
-    // Stands for a user who allows location in the system settings.
+    // Simulates a user who allows location in the system settings.
     openSettings: async () => {
       status = 'granted';
     },

@@ -1,10 +1,9 @@
 import { buildPushService } from '../../src/services/push/pushService';
-import { openNotificationStream } from '../../src/services/push/stream';
 import { fakeTokenStore } from './tokenStore';
 
 const PUSH_TOKEN = 'fake-push-token';
 
-/** Stands for the OS. `initialPress` is the target of a tap that launched the app. */
+/** Simulates the operating system's notifications. `initialPress` is the target of a tap that launched the app. */
 const createFakeNotifier = ({
   permission = 'granted',
   requestResult = 'granted',
@@ -22,7 +21,7 @@ const createFakeNotifier = ({
       status = status === 'undetermined' ? requestResult : status;
       return status;
     },
-    // Stands for a user who allows notifications in the system settings.
+    // Simulates a user who allows notifications in the system settings.
     openSettings: async () => {
       status = 'granted';
     },
@@ -38,7 +37,7 @@ const createFakeNotifier = ({
   };
 };
 
-/** The real delivery logic with a fixed token. `emitMessage(notification)` stands for the stream. */
+/** The real delivery logic with a fixed token. `emitMessage(notification)` simulates a stream event. */
 export const createFakePushService = ({
   openStream,
   ...notifierOptions
@@ -64,11 +63,3 @@ export const createFakePushService = ({
       ),
   };
 };
-
-/** Follows the server's stream. Add ?push=undetermined or ?push=denied to the address for those states. */
-export const createPreviewPushService = ({ apiUrl }) =>
-  createFakePushService({
-    permission:
-      new URLSearchParams(window.location.search).get('push') ?? undefined,
-    openStream: options => openNotificationStream({ apiUrl, ...options }),
-  });

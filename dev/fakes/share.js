@@ -1,21 +1,10 @@
-/** Records what the app shares, and passes each item to `onShare`. */
-export const createFakeShare = ({ onShare } = {}) => {
+/** Records what the app shares in `sharedItems`. */
+export const createFakeShare = () => {
   const sharedItems = [];
-  const recordItem = async item => {
-    sharedItems.push(item);
-    await onShare?.(item);
-  };
   return {
     sharedItems,
-    shareText: message => recordItem({ message }),
-    shareCsv: recordItem,
+    shareText: async message => sharedItems.push({ message }),
+    shareCsv: async file => sharedItems.push(file),
+    deleteSharedFiles: async () => sharedItems.splice(0),
   };
-};
-
-/** An `onShare` for the preview: saves the text or the CSV as a browser download. */
-export const downloadSharedItem = ({ message, baseName, bytes }) => {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([message ?? bytes]));
-  link.download = message ? 'shared-message.txt' : `${baseName}.csv`;
-  link.click();
 };

@@ -1,16 +1,8 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { openExternalUrl } from '../utils/externalUrl';
 import { hasSameOrigin } from '../utils/urls';
-
-const EXTERNAL_URL_PATTERN = /^(https|mailto):/;
-
-const openExternalUrl = url => {
-  if (EXTERNAL_URL_PATTERN.test(url)) {
-    // Rejects when no installed app handles the scheme; the page stays as it is.
-    Linking.openURL(url).catch(() => {});
-  }
-};
 
 /**
  * A WebView whose top frame stays on the origin of `url`. `onNavigate` receives

@@ -1,9 +1,3 @@
-/** Returns the path and query of `absoluteUrl`, for opening it on the app's own API origin. */
-export const getUrlPath = absoluteUrl => {
-  const { pathname, search } = new URL(absoluteUrl);
-  return pathname + search;
-};
-
 // React Native's URL class throws on some addresses that a WebView reports, such as about:blank#blocked.
 const getOrigin = url => url.match(/^https?:\/\/[^/?#]+/)?.[0];
 
