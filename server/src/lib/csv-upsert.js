@@ -3,6 +3,7 @@ import { iterateChunks } from './chunks.js';
 import { readCsv } from './csv.js';
 import { runInTransaction } from './database.js';
 import { formatValue } from './errors.js';
+import { createExternalIdAssertion } from './external-ids.js';
 import { acquireLock } from './locks.js';
 import { MAX_REPORT_ENTRY_COUNT, RowError, RowErrorEntry } from './uploads.js';
 import { createValidator, describeSchemaError } from './validator.js';
@@ -18,10 +19,10 @@ export const UpsertReport = Type.Object({
 
 /**
  * Imports `csvText` and returns an UpsertReport. The valid rows commit
- * together, and an invalid row costs no other.
+ * together, and the invalid rows are reported.
  *
  * @param {object} importer
- * @param {string} importer.lockName Imports with the same name run one at a time.
+ * @param {string} importer.table Has an external_id column. Its imports run one at a time.
  * @param {object} importer.format The format that readCsv takes.
  * @param {Function} importer.parseRow `(values, headers)` returns the row's fields, returns
  *   null to skip the row, or throws a RowError.
@@ -33,11 +34,14 @@ export const UpsertReport = Type.Object({
  */
 export async function upsertCsv({ pool, clock }, importer, upload) {
   const { headers, rows } = await readCsv(upload.csvText, importer.format);
-  const { records, errors } = await parseRecords(importer, { headers, rows });
+  const { records, errors } = await parseRecords(pool, importer, {
+    headers,
+    rows,
+  });
   const result = await runInTransaction(
     pool,
     async client => {
-      await acquireLock(client, importer.lockName);
+      await acquireLock(client, `import:${importer.table}`);
       return importer.saveRecords(client, { records, clock });
     },
     { isDryRun: upload.isDryRun },
@@ -55,7 +59,8 @@ export async function upsertCsv({ pool, clock }, importer, upload) {
   };
 }
 
-async function parseRecords(importer, { headers, rows }) {
+async function parseRecords(db, importer, { headers, rows }) {
+  const assertExternalId = await createExternalIdAssertion(db, importer.table);
   const assertValidFields = createFieldsAssertion(importer.fieldsSchema);
   const assertUniqueKey = createUniqueKeyAssertion();
   const records = [];
@@ -65,6 +70,7 @@ async function parseRecords(importer, { headers, rows }) {
     const fields = importer.parseRow(values, headers);
     if (fields) {
       assertValidFields(fields);
+      assertExternalId(fields.externalId);
       assertUniqueKey(importer.getKey(fields), rowNumber);
       records.push({ rowNumber, fields });
     }

@@ -7,6 +7,8 @@ export const MAX_UPLOAD_ROW_COUNT = 250_000;
 /** The most errors, and the most conflicts, that one report lists. */
 export const MAX_REPORT_ENTRY_COUNT = 1000;
 
+const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/i;
+
 export const RowErrorEntry = Type.Object({
   rowNumber: Type.Integer({
     description: 'The spreadsheet row of a CSV file; the 1-based index in JSON',
@@ -72,6 +74,15 @@ export function assertRowCount(rowCount) {
       'payload_too_large',
       `The upload exceeds the limit of ${MAX_UPLOAD_ROW_COUNT.toLocaleString('en-US')} rows; split it`,
     );
+  }
+}
+
+/** A spreadsheet rounds a long number to 1.23457E+15, which would merge distinct ids. */
+export function assertUnroundedId(field, id) {
+  if (SCIENTIFIC_NOTATION.test(id)) {
+    const expected =
+      'the full id, not one that a spreadsheet rounded (format the column as text)';
+    throw new InvalidFieldError(field, expected, id);
   }
 }
 

@@ -36,6 +36,9 @@ function describeRequirement({ keyword, parentSchema, message }) {
   if (keyword === 'enum') {
     return `must be one of ${parentSchema.enum.join(', ')}`;
   }
+  if (keyword === 'minProperties') {
+    return `must have at least one of ${Object.keys(parentSchema.properties).join(', ')}`;
+  }
   if (keyword === 'const') {
     return `must be ${parentSchema.const}`;
   }

@@ -66,6 +66,20 @@ test('keeps chapters with one taxId apart by externalId', async () => {
   assert.equal(report.createdCount, 1);
 });
 
+for (const [description, storedId, savedId] of [
+  ['lost its leading zeros', '007', '7'],
+  ['is in scientific notation', '123456789012', '1.23457E+11'],
+]) {
+  test(`creates no second charity from an externalId that ${description}`, async () => {
+    const { taxId } = await createCharity(app, { externalId: storedId });
+
+    const report = await importRows(`${savedId},Resaved,${taxId},Troy`);
+
+    assert.equal(report.createdCount, 0);
+    assert.equal(report.errors[0].field, 'externalId');
+  });
+}
+
 test('refuses a row whose taxId fits several charities', async () => {
   await createCharity(app, { externalId: 'east', taxId: '200000006' });
   await createCharity(app, { externalId: 'west', taxId: '200000006' });

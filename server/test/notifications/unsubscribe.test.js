@@ -72,9 +72,11 @@ for (const [contentType, body] of Object.entries(ONE_CLICK_BODIES)) {
   });
 }
 
-test('explains an unknown token on a page', async () => {
-  const response = await app.inject('/unsubscribe?token=unknown');
+for (const token of ['unknown', '%00']) {
+  test(`explains on a page that the token ${token} is not valid`, async () => {
+    const response = await app.inject(`/unsubscribe?token=${token}`);
 
-  assert.equal(response.statusCode, 404);
-  assert.match(response.body, /<html.*This link doesn’t work/s);
-});
+    assert.equal(response.statusCode, 404);
+    assert.match(response.body, /<html.*This link doesn’t work/s);
+  });
+}

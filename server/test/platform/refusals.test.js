@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
+import { createSupporter } from '../helpers/factories.js';
 import { ADMIN, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
@@ -39,5 +40,19 @@ test('refuses a cursor that no page returned', async () => {
   assert.equal(
     response.json().message,
     'cursor must be the nextCursor of a previous page, received "abc"',
+  );
+});
+
+test('names the known fields when a PATCH has none', async () => {
+  const response = await sendRequest(
+    app,
+    await createSupporter(app),
+    'PATCH /me',
+    {},
+  );
+
+  assert.equal(
+    response.json().message,
+    'body must have at least one of displayName, postalCode, activeCharityId, received {}',
   );
 });

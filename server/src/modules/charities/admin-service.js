@@ -4,6 +4,7 @@ import {
   formatValue,
   InvalidRequestError,
 } from '../../lib/errors.js';
+import { DuplicateExternalIdError } from '../../lib/external-ids.js';
 import { notifyCharitiesClosed } from '../notifications/service.js';
 import { findPostalCode } from '../postal/lookup.js';
 import { getAdminCharity, lockCharityForUpdate } from './repository.js';
@@ -52,10 +53,7 @@ function locatePostalCode(postalCode) {
 function throwConstraintRefusal(error, { externalId, successorCharityId }) {
   switch (error.constraint) {
     case 'charities_external_id_key':
-      throw new ConflictError(
-        'duplicate_external_id',
-        `externalId ${formatValue(externalId)} belongs to another charity`,
-      );
+      throw new DuplicateExternalIdError('charity', externalId);
     case 'charities_successor_charity_id_fkey':
       throw new InvalidRequestError(
         `successorCharityId must be the id of a charity, received ${formatValue(successorCharityId)}`,

@@ -1,9 +1,6 @@
 import { insertRow, runInTransaction, updateRow } from '../../lib/database.js';
-import {
-  ConflictError,
-  formatValue,
-  InvalidRequestError,
-} from '../../lib/errors.js';
+import { InvalidRequestError } from '../../lib/errors.js';
+import { DuplicateExternalIdError } from '../../lib/external-ids.js';
 import { lockMerchant } from '../../lib/locks.js';
 import { getMerchant, setHistoryTime } from './repository.js';
 import {
@@ -17,7 +14,7 @@ export async function createMerchant({ pool, clock }, fields) {
     ...fields,
     timeZone: await resolveValidTimeZone(pool, fields),
     createdAt: clock.now(),
-  }).catch(error => throwWriteError(error, fields));
+  }).catch(error => throwConstraintRefusal(error, fields));
   return getMerchant(pool, id);
 }
 
@@ -29,7 +26,7 @@ export function updateMerchant({ pool, clock }, { merchantId, fields }) {
     await updateRow(client, 'merchants', merchantId, {
       ...fields,
       timeZone: await resolveValidTimeZone(client, fields, existing),
-    }).catch(error => throwWriteError(error, fields));
+    }).catch(error => throwConstraintRefusal(error, fields));
     return getMerchant(client, merchantId);
   });
 }
@@ -43,12 +40,9 @@ async function resolveValidTimeZone(db, fields, existing) {
   return timeZone;
 }
 
-function throwWriteError(error, { externalId }) {
+function throwConstraintRefusal(error, { externalId }) {
   if (error.constraint === 'merchants_external_id_key') {
-    throw new ConflictError(
-      'duplicate_external_id',
-      `externalId ${formatValue(externalId)} belongs to another merchant`,
-    );
+    throw new DuplicateExternalIdError('merchant', externalId);
   }
   throw error;
 }

@@ -6,6 +6,8 @@ import { findEmailByUnsubscribeToken } from './broadcast-repository.js';
 import { EMAIL_TYPES } from './emails.js';
 import { updatePrefs } from './prefs-repository.js';
 
+const TOKEN_PATTERN = /^[0-9a-f-]{36}$/;
+
 const PAGE_SCHEMA = {
   tags: ['Notifications'],
   querystring: Type.Object({ token: Type.Optional(Type.String()) }),
@@ -60,7 +62,8 @@ export default async function registerUnsubscribeRoutes(app) {
 }
 
 async function getSubscription(db, token) {
-  const email = await findEmailByUnsubscribeToken(db, token);
+  const email =
+    TOKEN_PATTERN.test(token) && (await findEmailByUnsubscribeToken(db, token));
   if (!email) {
     throw new ApiError(404, 'not_found', 'token matches no email');
   }

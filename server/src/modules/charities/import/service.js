@@ -12,7 +12,7 @@ import {
 import { CHARITY_FILE_FORMAT, parseCharityRow } from './rows.js';
 
 const CHARITY_IMPORTER = {
-  lockName: 'charity-import',
+  table: 'charities',
   format: CHARITY_FILE_FORMAT,
   parseRow: parseCharityRow,
   fieldsSchema: Type.Object(charityInputProperties),

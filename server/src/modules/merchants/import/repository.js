@@ -27,16 +27,6 @@ export function lockMerchantsByExternalId(client, externalIds) {
   );
 }
 
-/** Maps each numeric externalId that has leading zeros from its form without them. */
-export async function loadZeroPaddedIds(db) {
-  const rows = await queryRows(
-    db,
-    `SELECT ltrim(external_id, '0') AS unpadded_id, external_id FROM merchants
-     WHERE external_id ~ '^0[0-9]+$'`,
-  );
-  return new Map(rows.map(row => [row.unpaddedId, row.externalId]));
-}
-
 export async function upsertMerchants(client, { merchants, now }) {
   await client.query(
     `INSERT INTO merchants (

@@ -11,7 +11,6 @@ const BPS_PER_PERCENT = 100;
 const DEGREES_PATTERN = /^[+-]?\d{1,3}(?:[.,]\d+)?$/;
 const BPS_PATTERN = /^(\d+)(?:[.,]0{1,2})?$/;
 const PERCENT_PATTERN = /^(?=[.,]?\d)(\d*)(?:[.,](\d{1,2})0*)?\s?%?$/;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
 export const MERCHANT_FILE_FORMAT = {
   columns: {
@@ -39,8 +38,11 @@ export const MERCHANT_FILE_FORMAT = {
 };
 
 export function parseMerchantRow(values) {
+  if (!values.externalId) {
+    throw new MissingFieldError('externalId');
+  }
   return {
-    externalId: parseExternalId(values.externalId),
+    externalId: values.externalId,
     name: values.name,
     category: values.category?.toLowerCase(),
     address: values.address,
@@ -51,20 +53,6 @@ export function parseMerchantRow(values) {
     timeZone: values.timeZone,
     contactEmail: values.contactEmail,
   };
-}
-
-function parseExternalId(text) {
-  if (!text) {
-    throw new MissingFieldError('externalId');
-  }
-  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
-    throw new InvalidFieldError(
-      'externalId',
-      'the full id, not one that a spreadsheet rounded (format the column as text)',
-      text,
-    );
-  }
-  return text;
 }
 
 function parseDegrees(field, text) {

@@ -7,15 +7,11 @@ import {
   loadTimeZoneNames,
   resolveTimeZone,
 } from '../time-zones.js';
-import {
-  loadZeroPaddedIds,
-  lockMerchantsByExternalId,
-  upsertMerchants,
-} from './repository.js';
+import { lockMerchantsByExternalId, upsertMerchants } from './repository.js';
 import { MERCHANT_FILE_FORMAT, parseMerchantRow } from './rows.js';
 
 const MERCHANT_IMPORTER = {
-  lockName: 'merchant-import',
+  table: 'merchants',
   format: MERCHANT_FILE_FORMAT,
   parseRow: parseMerchantRow,
   fieldsSchema: CreateMerchantBody,
@@ -29,7 +25,6 @@ export function importMerchants(dependencies, { csvText, isDryRun }) {
 
 async function saveMerchants(client, { records, clock }) {
   const timeZoneNames = await loadTimeZoneNames(client);
-  const zeroPaddedIds = await loadZeroPaddedIds(client);
   const result = { createdCount: 0, updatedCount: 0, errors: [] };
 
   for await (const chunk of iterateChunks(records)) {
@@ -38,9 +33,7 @@ async function saveMerchants(client, { records, clock }) {
     for (const { rowNumber, fields } of chunk) {
       const existing = existingById.get(fields.externalId);
       const merchant = mergeFields(fields, existing);
-      const error =
-        findTimeZoneError(merchant.timeZone, timeZoneNames) ??
-        (!existing && findLostZerosError(fields.externalId, zeroPaddedIds));
+      const error = findTimeZoneError(merchant.timeZone, timeZoneNames);
       if (error) {
         result.errors.push({ rowNumber, ...error });
       } else {
@@ -69,15 +62,4 @@ function mergeFields(fields, existing) {
     contactEmail: fields.contactEmail ?? existing?.contactEmail,
     timeZone: resolveTimeZone(fields, existing),
   };
-}
-
-/** A spreadsheet saves 007 as 7, which would otherwise create the merchant a second time. */
-function findLostZerosError(externalId, zeroPaddedIds) {
-  const storedId = zeroPaddedIds.get(externalId);
-  return (
-    storedId && {
-      field: 'externalId',
-      message: `externalId "${externalId}" is the stored "${storedId}" without its leading zeros; format the column as text`,
-    }
-  );
 }
