@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];
+const TERMINATION_TIMEOUT_MS = 30_000;
 
 export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -65,9 +66,25 @@ export function createDatabaseIfMissing(
   });
 }
 
-export function dropDatabase(databaseUrl) {
-  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  return runOnDatabaseServer(databaseUrl, client =>
-    client.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`),
+/** Refuses new connections to `databaseName`, and ends those of the current role. */
+export async function blockConnections(client, databaseName) {
+  await client.query(
+    `ALTER DATABASE ${pg.escapeIdentifier(databaseName)} ALLOW_CONNECTIONS false`,
   );
+  await client.query(
+    `SELECT pg_terminate_backend(pid, $2) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [databaseName, TERMINATION_TIMEOUT_MS],
+  );
+}
+
+/** Avoids WITH (FORCE), which fails during an autovacuum unless the role is a superuser. */
+export function dropDatabase(databaseUrl) {
+  const databaseName = getDatabaseName(databaseUrl);
+  return runOnDatabaseServer(databaseUrl, async client => {
+    if (await hasDatabase(client, databaseName)) {
+      await blockConnections(client, databaseName);
+      await client.query(`DROP DATABASE ${pg.escapeIdentifier(databaseName)}`);
+    }
+  });
 }

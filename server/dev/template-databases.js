@@ -15,10 +15,10 @@ const MIGRATIONS_DIRECTORY = new URL('../migrations/', import.meta.url);
 /**
  * Copies the template database for `purpose` and returns the copy's address.
  * The template is migrated, and filled by `populateDatabase(databaseUrl)`, once
- * for each version of migrations/.
+ * for each role and version of migrations/.
  */
 export async function createDatabaseFromTemplate(purpose, populateDatabase) {
-  const templateName = `nearkind_template_${purpose}_${hashMigrations()}`;
+  const templateName = `nearkind_template_${purpose}_${hashTemplateInputs()}`;
   await runOnDatabaseServer(DATABASE_URL, async client => {
     await client.query('SELECT pg_advisory_lock(hashtext($1))', [templateName]);
     if (await hasDatabase(client, templateName)) {
@@ -43,8 +43,9 @@ export function generateDatabaseUrl(purpose) {
   return replaceDatabaseName(DATABASE_URL, databaseName);
 }
 
-function hashMigrations() {
-  const hash = createHash('sha256');
+/** Includes the role, because only a database's owner or a superuser can copy it. */
+function hashTemplateInputs() {
+  const hash = createHash('sha256').update(new URL(DATABASE_URL).username);
   for (const fileName of readdirSync(MIGRATIONS_DIRECTORY).sort()) {
     hash.update(readFileSync(new URL(fileName, MIGRATIONS_DIRECTORY)));
   }

@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getDatabaseName, runOnDatabaseServer } from '../../dev/databases.js';
+import {
+  blockConnections,
+  getDatabaseName,
+  runOnDatabaseServer,
+} from '../../dev/databases.js';
 import { startJobRunner } from '../../src/job-runner.js';
 import { requestEmailVerification } from '../../src/modules/auth/service.js';
 import { createTestApp } from '../helpers/app.js';
@@ -17,14 +21,7 @@ const app = await createTestApp();
 function runDuringOutage(callback) {
   const databaseName = getDatabaseName(app.config.databaseUrl);
   return runOnDatabaseServer(app.config.databaseUrl, async client => {
-    await client.query(
-      `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS false`,
-    );
-    await client.query(
-      `SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity
-       WHERE datname = $1 AND usename = current_user`,
-      [databaseName],
-    );
+    await blockConnections(client, databaseName);
     try {
       return await callback();
     } finally {

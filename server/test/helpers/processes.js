@@ -44,9 +44,9 @@ export async function startApiProcess(testContext, databaseUrl) {
   return { ...api, origin };
 }
 
-export function startWorkerProcess(testContext, { databaseUrl, smtpUrl }) {
+export function startWorkerProcess(testContext, app, smtpUrl) {
   return startProcess(testContext, ['src/worker.js'], {
-    DATABASE_URL: databaseUrl,
+    DATABASE_URL: app.config.databaseUrl,
     SMTP_URL: smtpUrl,
   });
 }
