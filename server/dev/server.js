@@ -49,6 +49,9 @@ await runCommand(async () => {
     await Promise.all([closeDependencies(dependencies), mailInbox?.stop()]);
   });
 
+  if (process.env.PREVIEW_URL) {
+    console.log(`App         ${process.env.PREVIEW_URL}`);
+  }
   console.log(`API         ${config.publicUrl}`);
   console.log(`Admin       ${config.publicUrl}/docs (token: ${ADMIN_TOKEN})`);
   console.log(`Mail inbox  ${mailInbox?.webUrl ?? 'none, SMTP_URL is set'}`);
