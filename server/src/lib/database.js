@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import memoize from 'lodash-es/memoize.js';
 import pg from 'pg';
 
 const DEADLOCK_DETECTED = '40P01';
@@ -9,6 +10,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+const getColumnKey = memoize(convertToCamelCase);
 
 export function createPool({ databaseUrl, databasePoolSize }) {
   const pool = new pg.Pool({
@@ -38,7 +41,7 @@ export async function queryRows(db, statement, values) {
   const { text, name } =
     typeof statement === 'string' ? { text: statement } : statement;
   const result = await db.query({ text, name, values, rowMode: 'array' });
-  const keys = result.fields.map(field => convertToCamelCase(field.name));
+  const keys = result.fields.map(field => getColumnKey(field.name));
   return result.rows.map(columns => {
     const row = {};
     keys.forEach((key, index) => {
