@@ -13,6 +13,7 @@ const FIND_ADMIN_TOKEN = prepareStatement(
 /** Protects every route of `scope`, and sets `request.userId` and `request.sessionId`. */
 export function requireSupporter(scope) {
   documentSecurity(scope, 'supporterToken');
+  scope.addHook('onRequest', forbidCaching);
   scope.decorateRequest('userId', null);
   scope.decorateRequest('sessionId', null);
   scope.addHook('onRequest', async request => {
@@ -31,6 +32,7 @@ export function requireSupporter(scope) {
 /** Protects every route of `scope`, and sets `request.adminTokenId`. */
 export function requireAdmin(scope) {
   documentSecurity(scope, 'adminToken');
+  scope.addHook('onRequest', forbidCaching);
   scope.decorateRequest('adminTokenId', null);
   scope.addHook('onRequest', async request => {
     const adminToken = await queryRow(scope.pool, FIND_ADMIN_TOKEN, [
@@ -45,6 +47,11 @@ export function requireAdmin(scope) {
     }
     request.adminTokenId = adminToken.id;
   });
+}
+
+/** A phone's HTTP cache would keep responses on disk after sign-out. */
+async function forbidCaching(request, reply) {
+  reply.header('cache-control', 'no-store');
 }
 
 function hashBearerToken(request) {
