@@ -8,18 +8,24 @@ import {
 
 export const FORM_PATH = '/dev/card-form';
 
-// A setup id holds its customer's id, so that it still works after a restart.
+// A setup id holds its customer's id, and a payment method id holds its card, so that both
+// still work after a restart.
 const SETUP_ID_PATTERN = /^seti_[0-9a-f]+_(cus_\w+)$/;
+const PAYMENT_METHOD_ID_PATTERN = /^pm_[0-9a-f]+_([\w-]+)$/;
 
 /**
  * An in-memory PaymentProvider. A payment method of an earlier run counts as
  * attached until it is detached.
  */
 export function createFakePaymentProvider() {
-  const cardsById = new Map();
   const paymentMethodIdsBySetupId = new Map();
   const closedSetupIds = new Set();
   const detachedIds = new Set();
+  const deletedCustomerIds = new Set();
+
+  const isAttached = paymentMethodId =>
+    !detachedIds.has(paymentMethodId) &&
+    !deletedCustomerIds.has(decodeCard(paymentMethodId)?.customerId);
 
   return {
     formPath: FORM_PATH,
@@ -28,11 +34,7 @@ export function createFakePaymentProvider() {
     getClientSecret: async setupId => `${setupId}_secret`,
 
     async deleteCustomer(customerId) {
-      for (const [paymentMethodId, card] of cardsById) {
-        if (card.customerId === customerId) {
-          detachedIds.add(paymentMethodId);
-        }
-      }
+      deletedCustomerIds.add(customerId);
     },
 
     async closeSetup(setupId) {
@@ -41,8 +43,8 @@ export function createFakePaymentProvider() {
     },
 
     async findCard(paymentMethodId) {
-      const card = cardsById.get(paymentMethodId);
-      return card && detachedIds.has(paymentMethodId)
+      const card = decodeCard(paymentMethodId);
+      return card && !isAttached(paymentMethodId)
         ? { ...card, customerId: null }
         : card;
     },
@@ -51,7 +53,7 @@ export function createFakePaymentProvider() {
       detachedIds.add(paymentMethodId);
     },
 
-    isAttached: paymentMethodId => !detachedIds.has(paymentMethodId),
+    isAttached,
 
     /** Does what the provider's form does: attaches a card, and returns its payment method id. */
     confirmSetup({ setupId, cardNumber, expMonth, expYear }) {
@@ -60,8 +62,7 @@ export function createFakePaymentProvider() {
         throw new NotFoundError('Setup', setupId);
       }
       const card = authorizeCard(cardNumber.replace(/[ -]/g, ''));
-      const paymentMethodId = generateId('pm');
-      cardsById.set(paymentMethodId, {
+      const paymentMethodId = generatePaymentMethodId({
         ...card,
         customerId,
         expMonth,
@@ -85,6 +86,27 @@ function authorizeCard(cardNumber) {
     throw new ApiError(402, 'card_declined', 'Your card was declined.');
   }
   return describeCardNumber(cardNumber);
+}
+
+function generatePaymentMethodId(card) {
+  const { customerId, fingerprint, brand, last4, expMonth, expYear } = card;
+  const values = [customerId, fingerprint, brand, last4, expMonth, expYear];
+  return `${generateId('pm')}_${Buffer.from(values.join()).toString('base64url')}`;
+}
+
+function decodeCard(paymentMethodId) {
+  const [, encodedValues = ''] =
+    PAYMENT_METHOD_ID_PATTERN.exec(paymentMethodId) ?? [];
+  const [customerId, fingerprint, brand, last4, ...expiry] = Buffer.from(
+    encodedValues,
+    'base64url',
+  )
+    .toString()
+    .split(',');
+  const [expMonth, expYear] = expiry.map(Number);
+  return expYear
+    ? { customerId, fingerprint, brand, last4, expMonth, expYear }
+    : undefined;
 }
 
 function generateId(prefix) {

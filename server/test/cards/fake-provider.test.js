@@ -41,3 +41,17 @@ test('accepts the setup id of an earlier run', async () => {
     expYear: 2029,
   });
 });
+
+test('finds the payment method of an earlier run', async () => {
+  const earlierProvider = createFakePaymentProvider();
+  const paymentMethodId = earlierProvider.confirmSetup({
+    setupId: await earlierProvider.createSetup('cus_earlier'),
+    cardNumber: '4242424242424242',
+    expMonth: 8,
+    expYear: 2029,
+  });
+
+  const card = await createFakePaymentProvider().findCard(paymentMethodId);
+
+  assert.equal(card.customerId, 'cus_earlier');
+});
