@@ -61,9 +61,12 @@ function assertRequiredColumns(header, columns, requiredFields) {
     .filter(fields => !fields.some(field => header.columnIndexes.has(field)))
     .map(([field]) => columns[field].map(alias => `"${alias}"`).join(' or '));
   if (missingColumns.length > 0) {
+    // After an unmatched quote, one cell holds the rest of the file.
+    const labels = header.cells
+      .filter(Boolean)
+      .map(cell => cell.split('\n')[0]);
     throw new InvalidFileError(
-      `Missing required columns: ${missingColumns.join('; ')}. ` +
-        `Headers found: ${header.cells.filter(Boolean).join(', ')}`,
+      `Missing required columns: ${missingColumns.join('; ')}. Headers found: ${labels.join(', ')}`,
     );
   }
 }

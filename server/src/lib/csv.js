@@ -18,12 +18,18 @@ export async function readCsv(fileText, format) {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text, format);
   const rows = [];
+  let lastCells;
   await parseRows(text, header.delimiter, (cells, rowNumber) => {
     if (rowNumber > header.rowNumber && cells.some(cell => cell.trim())) {
       rows.push(buildRow(cells, rowNumber, header));
       assertRowCount(rows.length);
+      lastCells = cells;
     }
   });
+  // A spreadsheet may omit empty cells at the end of a row, but it ends that row with a line break.
+  if (lastCells?.length < header.cells.length && !text.endsWith('\n')) {
+    rows.push(buildTruncatedRow(lastCells, rows.pop().rowNumber, header));
+  }
   const headers = Object.fromEntries(
     [...header.columnIndexes].map(([field, index]) => [
       field,
@@ -49,6 +55,11 @@ function buildRow(cells, rowNumber, header) {
     values[field] = value;
   }
   return { rowNumber, values };
+}
+
+function buildTruncatedRow(cells, rowNumber, header) {
+  const message = `The file ends after ${cells.length} of this row's ${header.cells.length} cells; export it again`;
+  return { rowNumber, error: { field: 'row', message } };
 }
 
 /** Calls `onRow(cells, rowNumber)` for every row, pausing between chunks for other requests. */

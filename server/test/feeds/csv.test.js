@@ -38,6 +38,7 @@ for (const [description, csv] of [
     `${HEADER.toLowerCase().replaceAll(' ', '_')}\n${ROW}`,
   ],
   ['a title above the header', `Payments; November, 2026\n\n${HEADER}\n${ROW}`],
+  ['an omitted last cell', `${HEADER},Note\n${ROW}\n`],
   ['empty rows', `${HEADER}\n\n,,,,,,\n${ROW}\n\n`],
   ['an extra multi-line column', `Note,${HEADER}\n"a,\n""b""",${ROW}`],
 ]) {
@@ -91,6 +92,26 @@ test('an unquoted delimiter in a value is a row error', async () => {
   );
 
   assert.match(body.errors[0].message, /8 cells and the header has 7/);
+});
+
+test('a last row that a truncated file cuts short is a row error', async () => {
+  const { body } = await uploadFeed(
+    `${HEADER}\n${ROW}\nch_2,2026-11-19 18:00:00,40.00,0.00,usd,fp_`,
+  );
+
+  assert.deepEqual(body.errors, [
+    {
+      rowNumber: 3,
+      field: 'row',
+      message: "The file ends after 6 of this row's 7 cells; export it again",
+    },
+  ]);
+});
+
+test('a refusal after an unmatched quote in the title quotes no data row', async () => {
+  const { body } = await uploadFeed(`"November payments\n${HEADER}\n${ROW}`);
+
+  assert.match(body.message, /Headers found: November payments$/);
 });
 
 test('numbers rows as a spreadsheet does', async () => {

@@ -58,6 +58,14 @@ test('a row with originalFeedRef and no type is not stored as a purchase', async
   assert.equal(report.errors[0].field, 'type');
 });
 
+test('skips a row with captured: false', async () => {
+  const report = await importTransactions(app, await createMerchant(app), [
+    buildPurchase(app, { captured: false }),
+  ]);
+
+  assert.equal(report.skippedCount, 1);
+});
+
 test('lists at most 1,000 errors and counts them all', async () => {
   const report = await importTransactions(
     app,

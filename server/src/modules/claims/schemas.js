@@ -10,6 +10,7 @@ import {
   IsoDateTime,
   referenceSchema,
 } from '../../lib/schemas.js';
+import { MAX_PURCHASE_CENTS } from '../donations/rules.js';
 import { Donation } from '../donations/schemas.js';
 import { UNQUALIFIED_REASONS } from '../feeds/rules.js';
 import { CLAIMABLE_OUTCOMES } from './rules.js';
@@ -18,7 +19,7 @@ const purchaseProperties = {
   merchantId: Id,
   cardId: Id,
   purchaseDate: IsoDate,
-  amountCents: Type.Integer({ minimum: 1, maximum: 100_000_000 }),
+  amountCents: Type.Integer({ minimum: 1, maximum: MAX_PURCHASE_CENTS }),
 };
 
 export const PurchaseCheckBody = defineBody(

@@ -4,16 +4,16 @@ import {
   parseDollars,
 } from '../../lib/amounts.js';
 import {
+  assertUnroundedId,
   InvalidFieldError,
   MissingFieldError,
   RowError,
 } from '../../lib/uploads.js';
+import { MAX_PURCHASE_CENTS } from '../donations/rules.js';
 
 const MAX_TEXT_LENGTH = 255;
-const MAX_AMOUNT_CENTS = 100_000_000;
 // Control characters and unpaired surrogates, some of which PostgreSQL cannot store.
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}]/u;
-const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+\d+$/;
 
 export function readText(field, value) {
   const text = typeof value === 'string' ? value.trim() : value;
@@ -36,14 +36,9 @@ export function readText(field, value) {
   return text;
 }
 
-/** A spreadsheet rounds long numbers to 1.23457E+15, which would merge distinct references. */
 export function readReference(field, value) {
   const reference = readText(field, value);
-  if (SCIENTIFIC_NOTATION.test(reference)) {
-    const expected =
-      'the full reference, not a number rounded by a spreadsheet';
-    throw new InvalidFieldError(field, expected, value);
-  }
+  assertUnroundedId(field, reference);
   return reference;
 }
 
@@ -93,8 +88,8 @@ function readDollars(field, value) {
 }
 
 function checkAmountLimit(field, cents, value) {
-  if (cents > MAX_AMOUNT_CENTS) {
-    const expected = `at most ${formatCents(MAX_AMOUNT_CENTS)}`;
+  if (cents > MAX_PURCHASE_CENTS) {
+    const expected = `at most ${formatCents(MAX_PURCHASE_CENTS)}`;
     throw new InvalidFieldError(field, expected, value);
   }
   return cents;

@@ -79,6 +79,7 @@ async function readInputRows(body) {
 function isUnpaid({ values }) {
   return (
     UNPAID_STATUSES.includes(readLabel('status', values?.status)) ||
+    values?.captured === false ||
     ['false', 'no', '0'].includes(readLabel('captured', values?.captured))
   );
 }

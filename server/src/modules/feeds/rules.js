@@ -14,17 +14,17 @@ export const UNQUALIFIED_REASONS = [
 ];
 
 /** A period is half-open: it includes `startsAt` and excludes `endsAt`, which may be null. */
-export function isInPeriod({ startsAt, endsAt }, time) {
+function isInPeriod({ startsAt, endsAt }, time) {
   return startsAt <= time && (endsAt === null || time < endsAt);
 }
 
 /** `merchantHistory` is in id order, and its first row applies to all earlier times. */
-export function findMerchantTerms(merchantHistory, time) {
+function findMerchantTerms(merchantHistory, time) {
   return merchantHistory.findLast(terms => terms.startsAt <= time);
 }
 
 /** Returns why a purchase earns nothing, or null when it qualifies. */
-export function getUnqualifiedReason(
+function getUnqualifiedReason(
   { currency, amountCents },
   { merchantStatus, isCardLinked, hasActiveCharity },
 ) {
