@@ -4,7 +4,12 @@ import { createLogger } from './lib/logger.js';
 import { importModuleFiles } from './lib/modules.js';
 import { auditWrites } from './plugins/audit-log.js';
 import { requireAdmin, requireSupporter } from './plugins/authentication.js';
-import { handleError, handleUnknownRoute } from './plugins/error-handler.js';
+import { registerBodyParsers } from './plugins/body-parsers.js';
+import {
+  handleClientError,
+  handleError,
+  handleUnknownRoute,
+} from './plugins/error-handler.js';
 import { registerHostedPages } from './plugins/hosted-pages.js';
 import { registerMonitoring } from './plugins/monitoring.js';
 import { registerOpenApi } from './plugins/openapi.js';
@@ -28,6 +33,7 @@ export async function buildApp({
     genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies || false,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
     return503OnClosing: false,
   });
   app.decorate('config', config);
@@ -38,7 +44,7 @@ export async function buildApp({
 
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  app.removeContentTypeParser('text/plain');
+  registerBodyParsers(app);
   closeConnectionsOnShutdown(app);
   registerMonitoring(app);
   await registerValidation(app);

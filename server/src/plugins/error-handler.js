@@ -1,3 +1,4 @@
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import { ApiError, InvalidRequestError } from '../lib/errors.js';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -7,6 +8,14 @@ const CONNECTION_ERROR_CODE =
 // pg raises these without a code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+const CLIENT_ERRORS = {
+  HPE_HEADER_OVERFLOW: [
+    431,
+    `The URL and headers exceed the limit of ${maxHeaderSize} bytes`,
+  ],
+  ERR_HTTP_REQUEST_TIMEOUT: [408, 'The request timed out'],
+};
 
 /** Sends every refusal as `{ code, message }`. */
 export function handleError(error, request, reply) {
@@ -19,6 +28,28 @@ export function handleError(error, request, reply) {
     .removeHeader('content-disposition')
     .type('application/json')
     .send({ code, message });
+}
+
+/** Refuses a request that Node's HTTP parser rejected, and that therefore has no reply object. */
+export function handleClientError(error, socket) {
+  const [statusCode, message] = CLIENT_ERRORS[error.code] ?? [
+    400,
+    'The request is not valid HTTP',
+  ];
+  const body = JSON.stringify({ code: 'invalid_request', message });
+  if (socket.writable) {
+    socket.write(
+      [
+        `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}`,
+        'Content-Type: application/json',
+        `Content-Length: ${body.length}`,
+        'Connection: close',
+        '',
+        body,
+      ].join('\r\n'),
+    );
+  }
+  socket.destroy();
 }
 
 export function handleUnknownRoute(request) {

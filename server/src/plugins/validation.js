@@ -20,8 +20,8 @@ export async function registerValidation(app) {
   const urlValidator = createValidator({ schemas, coerceTypes: true });
   app.setValidatorCompiler(({ schema, httpPart }) =>
     httpPart === 'body'
-      ? bodyValidator.compile(schema)
-      : repeatValidation(urlValidator.compile(schema)),
+      ? compileBodySchema(bodyValidator, schema)
+      : compileUrlSchema(urlValidator, schema),
   );
 
   app.setSchemaErrorFormatter(([error], httpPart) =>
@@ -31,10 +31,27 @@ export async function registerValidation(app) {
   );
 }
 
-/** Ajv coerces "Infinity" to a number and skips its range; a second pass refuses that number. */
-function repeatValidation(validateData) {
-  return data =>
-    (validateData(data) && validateData(data)) || {
-      error: validateData.errors,
-    };
+/** A missing body is validated as `{}`, so that the refusal names a required field. */
+function compileBodySchema(validator, schema) {
+  const validateBody = validator.compile(schema);
+  return body => {
+    const value = body ?? {};
+    return validateBody(value) ? { value } : { error: validateBody.errors };
+  };
+}
+
+function compileUrlSchema(validator, schema) {
+  const validateValues = validator.compile(schema);
+  const properties = Object.entries(schema.properties);
+  return values => {
+    for (const [name, { type }] of properties) {
+      // `?year=` omits year, and `?dryRun` sets dryRun.
+      if (values[name] === '') {
+        values[name] = type === 'boolean' ? true : undefined;
+      }
+    }
+    // Ajv coerces "Infinity" to a number and skips its range; a second pass refuses that number.
+    const isValid = validateValues(values) && validateValues(values);
+    return isValid || { error: validateValues.errors };
+  };
 }

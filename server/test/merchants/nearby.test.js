@@ -209,7 +209,7 @@ for (const [search, expectedMessage] of [
   ['lat=91&lng=0', /^lat must be between -90 and 90, received 91$/],
   ['lat=0&lng=-181', /^lng must be between -180 and 180, received -181$/],
   ['lat=north&lng=0', /^lat must be/],
-  ['lat=&lng=0', /^lat must be/],
+  ['lat=&lng=0', /^lat is required/],
   ['lat=Infinity&lng=0', /^lat must be/],
   ['lat=40', /^lng is required/],
   ['lng=-73', /^lat is required/],

@@ -56,3 +56,39 @@ test('names the known fields when a PATCH has none', async () => {
     'body must have at least one of displayName, postalCode, activeCharityId, received {}',
   );
 });
+
+test('names a required field when the body is missing', async () => {
+  const response = await sendRequest(
+    app,
+    await createSupporter(app),
+    'POST /cards',
+  );
+
+  assert.equal(response.json().message, 'paymentMethodId is required');
+});
+
+test('refuses a body that is not JSON', async () => {
+  const response = await sendRequest(
+    app,
+    ADMIN,
+    'POST /admin/charities',
+    'name=Alder',
+    {
+      'content-type': 'application/x-www-form-urlencoded',
+    },
+  );
+
+  assert.equal(response.statusCode, 415);
+  assert.equal(response.json().code, 'unsupported_media_type');
+});
+
+test('refuses a URL over the header size limit with a code and a message', async () => {
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  const response = await fetch(`${origin}/health?query=${'x'.repeat(17_000)}`);
+
+  assert.deepEqual(await response.json(), {
+    code: 'invalid_request',
+    message: 'The URL and headers exceed the limit of 16384 bytes',
+  });
+});
