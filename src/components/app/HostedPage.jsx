@@ -15,7 +15,6 @@ export const HostedPage = ({
   title,
   onNavigate,
   onMessage,
-  onLoad,
   onError,
   style,
 }) => {
@@ -38,7 +37,6 @@ export const HostedPage = ({
   const handleLoad = () => {
     setIsLoading(false);
     setHasLoaded(true);
-    onLoad?.();
   };
 
   // A 4xx response to a submitted form is a page that explains the refusal.

@@ -61,8 +61,7 @@ export const CharityAvatar = ({
   name,
   logoUrl,
   tone = getCharityTone(name),
-  size,
-}) => <Avatar name={name} imageUrl={logoUrl} tone={tone} size={size} />;
+}) => <Avatar name={name} imageUrl={logoUrl} tone={tone} />;
 
 const styles = StyleSheet.create({
   avatar: {

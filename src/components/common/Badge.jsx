@@ -26,24 +26,17 @@ export const Badge = ({ label, tone = 'accent', icon, style }) => {
   );
 };
 
-export const StatusChip = ({ status, style }) => {
+export const StatusChip = ({ status }) => {
   const { t } = useTranslation();
-  return (
-    <Badge
-      label={t(`status.${status}`)}
-      style={style}
-      {...statusAppearances[status]}
-    />
-  );
+  return <Badge label={t(`status.${status}`)} {...statusAppearances[status]} />;
 };
 
-export const MultiplierBadge = ({ isToday = false, style }) => {
+export const MultiplierBadge = ({ isToday = false }) => {
   const { t } = useTranslation();
   return (
     <Badge
       label={t(isToday ? 'multiplierToday' : 'multiplier')}
       tone="multiplier"
-      style={style}
     />
   );
 };

@@ -42,13 +42,12 @@ export const FilterChip = ({
   icon,
   iconColor,
   isSelected,
-  role = 'radio',
   ...touchableProps
 }) => {
   const styles = useStyles();
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
       style={styles.target}

@@ -23,8 +23,19 @@ export const ConfirmationSheet = ({
   children,
 }) => {
   const { t } = useTranslation();
+  // The sheet stays open during the request, because it is where `error` is shown.
+  const closeUnlessLoading = () => {
+    if (!isLoading) {
+      onClose();
+    }
+  };
+
   return (
-    <BottomSheet isVisible={isVisible} label={title} onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      label={title}
+      onClose={closeUnlessLoading}
+    >
       <View style={styles.heading}>
         <IconTile
           icon={icon}
@@ -50,6 +61,7 @@ export const ConfirmationSheet = ({
         <Button
           label={cancelLabel ?? t('cancel')}
           variant="secondary"
+          disabled={isLoading}
           onPress={onClose}
         />
       </View>

@@ -37,15 +37,10 @@ export const Field = ({
 };
 
 /** The border is an overlay, so that a change of its width does not move the content. */
-export const FieldBox = ({
-  isFocused = false,
-  hasError = false,
-  disabled = false,
-  children,
-}) => {
+export const FieldBox = ({ isFocused = false, hasError = false, children }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.box, disabled && styles.disabledBox]}>
+    <View style={styles.box}>
       {children}
       <View
         style={[
@@ -87,15 +82,12 @@ export const ButtonField = ({
   placeholder,
   icon,
   error,
-  hint,
-  disabled,
   onPress,
   style,
 }) => (
-  <Field label={label} error={error} hint={hint} style={style}>
+  <Field label={label} error={error} style={style}>
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
-      disabled={disabled}
       onPress={onPress}
     >
       <FieldValue
@@ -103,7 +95,6 @@ export const ButtonField = ({
         placeholder={placeholder}
         icon={icon}
         hasError={Boolean(error)}
-        disabled={disabled}
       />
     </Touchable>
   </Field>
@@ -120,7 +111,6 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },
-  disabledBox: { backgroundColor: colors.surfaceMuted },
   border: {
     position: 'absolute',
     inset: 0,

@@ -3,10 +3,10 @@ import { createThemedStyles } from '../../theme';
 import { Text } from './Text';
 
 /** `metrics` is a list of `{ label, value }`. Cells that do not fit wrap, so no figure is truncated. */
-export const MetricGroup = ({ metrics, style }) => {
+export const MetricGroup = ({ metrics }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {metrics.map(({ label, value }) => (
         <View key={label} accessible style={styles.cell}>
           <Text variant="heading">{value}</Text>

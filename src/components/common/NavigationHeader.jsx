@@ -5,7 +5,7 @@ import { sizes, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export const BackButton = ({ onPress, variant }) => {
+export const BackButton = ({ variant }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,7 +13,7 @@ export const BackButton = ({ onPress, variant }) => {
       icon="chevron-left"
       label={t('back')}
       variant={variant}
-      onPress={onPress ?? (() => navigation.goBack())}
+      onPress={() => navigation.goBack()}
     />
   );
 };
@@ -22,13 +22,10 @@ export const NavigationHeader = ({
   title,
   subtitle,
   trailing,
-  onBack,
   hasBackButton = true,
 }) => (
   <View style={styles.header}>
-    <View style={styles.side}>
-      {hasBackButton && <BackButton onPress={onBack} />}
-    </View>
+    <View style={styles.side}>{hasBackButton && <BackButton />}</View>
     <View style={styles.titles}>
       <Text
         role="heading"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from './Notice';
+import { RetryNotice } from './Notice';
 import { SkeletonList } from './Skeleton';
 
 /** The end of a list whose infinite `query` may be loading its next page, or have failed to. */
@@ -9,13 +9,10 @@ export const NextPageFooter = ({ query, style }) => {
     return <SkeletonList rowCount={1} style={style} />;
   }
   return query.isFetchNextPageError ? (
-    <Notice
+    <RetryNotice
       style={style}
       message={t('nextPageFailed')}
-      action={{
-        label: t('tryAgain'),
-        onPress: () => query.fetchNextPage(),
-      }}
+      onRetry={query.fetchNextPage}
     />
   ) : null;
 };

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, useTheme } from '../../theme';
 import { Icon } from './Icon';
@@ -37,6 +38,16 @@ export const Notice = ({
       </Text>
       {action && <TextLink color={foreground} {...action} />}
     </View>
+  );
+};
+
+export const RetryNotice = ({ onRetry, ...noticeProps }) => {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      action={{ label: t('tryAgain'), onPress: () => onRetry() }}
+      {...noticeProps}
+    />
   );
 };
 

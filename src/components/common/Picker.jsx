@@ -16,7 +16,6 @@ const PickerOverlay = ({
   value,
   onChange,
   placeholder,
-  disabled = false,
   style,
   children,
 }) => {
@@ -48,7 +47,6 @@ const PickerOverlay = ({
         onValueChange={handleValueChange}
         onOpen={() => setIsOpen(true)}
         onClose={() => setIsOpen(false)}
-        disabled={disabled}
         darkTheme={isDark}
         doneText={t('done')}
         fixAndroidTouchableBug
@@ -57,7 +55,7 @@ const PickerOverlay = ({
           accessibilityRole: 'combobox',
           accessibilityLabel: label,
           accessibilityValue: { text: findOption(options, value)?.label },
-          accessibilityState: { disabled, expanded: isOpen },
+          accessibilityState: { expanded: isOpen },
           style: StyleSheet.absoluteFill,
         }}
         style={pickerStyles}
@@ -68,8 +66,8 @@ const PickerOverlay = ({
   );
 };
 
-export const PickerChip = ({ icon, isTall = false, style, ...pickerProps }) => (
-  <PickerOverlay style={[styles.chip, style]} {...pickerProps}>
+export const PickerChip = ({ icon, isTall = false, ...pickerProps }) => (
+  <PickerOverlay style={styles.chip} {...pickerProps}>
     <Chip
       label={
         findOption(pickerProps.options, pickerProps.value)?.label ??
@@ -82,14 +80,13 @@ export const PickerChip = ({ icon, isTall = false, style, ...pickerProps }) => (
   </PickerOverlay>
 );
 
-export const PickerField = ({ error, hint, style, ...pickerProps }) => (
-  <Field label={pickerProps.label} error={error} hint={hint} style={style}>
+export const PickerField = ({ error, ...pickerProps }) => (
+  <Field label={pickerProps.label} error={error}>
     <PickerOverlay {...pickerProps}>
       <FieldValue
         value={findOption(pickerProps.options, pickerProps.value)?.label}
         placeholder={pickerProps.placeholder}
         hasError={Boolean(error)}
-        disabled={pickerProps.disabled}
       />
     </PickerOverlay>
   </Field>

@@ -30,27 +30,20 @@ export const SwitchIndicator = ({ isChecked, disabled = false }) => {
   );
 };
 
-export const Switch = ({
-  label,
-  isChecked,
-  onChange,
-  disabled = false,
-  style,
-}) => {
+export const Switch = ({ label, isChecked, onChange }) => {
   const styles = useStyles();
   return (
     <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={disabled}
       onPress={() => onChange(!isChecked)}
-      style={[styles.row, style]}
+      style={styles.row}
     >
       <Text variant="captionStrong" style={styles.label}>
         {label}
       </Text>
-      <SwitchIndicator isChecked={isChecked} disabled={disabled} />
+      <SwitchIndicator isChecked={isChecked} />
     </Touchable>
   );
 };

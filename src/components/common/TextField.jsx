@@ -28,7 +28,6 @@ export const TextField = ({
   hintColor,
   leading,
   trailing,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -36,10 +35,6 @@ export const TextField = ({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
-  const handleFocus = event => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
   const handleBlur = event => {
     setIsFocused(false);
     onBlur?.(event);
@@ -58,7 +53,7 @@ export const TextField = ({
         <ThemedTextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={inputProps.multiline && styles.multilineInput}
           {...inputProps}

@@ -24,7 +24,7 @@ export {
   NavigationHeader,
 } from './NavigationHeader';
 export { NextPageFooter } from './NextPageFooter';
-export { Footnote, Notice, OfflineFootnote } from './Notice';
+export { Footnote, Notice, OfflineFootnote, RetryNotice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PickerChip, PickerField } from './Picker';
 export { ProgressBar } from './ProgressBar';

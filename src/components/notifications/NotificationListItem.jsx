@@ -1,10 +1,9 @@
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles, statusAppearances } from '../../theme';
-import { formatDate, formatMonthDay, formatTime } from '../../utils/dates';
+import { formatRecentDate, formatTime } from '../../utils/dates';
 import { describeNotification } from '../../utils/notificationContent';
 import { IconTile, Text, Touchable } from '../common';
 
@@ -19,14 +18,8 @@ const TILES_BY_TYPE = {
   claim_answered: { icon: 'message-text', tone: 'info' },
 };
 
-const formatCreatedAt = createdAt => {
-  if (isToday(createdAt)) {
-    return formatTime(createdAt);
-  }
-  return isThisYear(createdAt)
-    ? formatMonthDay(createdAt)
-    : formatDate(createdAt);
-};
+const formatCreatedAt = createdAt =>
+  isToday(createdAt) ? formatTime(createdAt) : formatRecentDate(createdAt);
 
 const NotificationIcon = ({ type }) => {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ const LookupIndicator = ({ status }) => {
 };
 
 /** `lookup` is the result of usePostalLookup. `error` takes precedence over it. */
-export const PostalCodeField = ({ lookup, error, hint, ...fieldProps }) => {
+export const PostalCodeField = ({ lookup, error, ...fieldProps }) => {
   const { t } = useTranslation('merchants');
   const { status, area } = lookup;
   const areaText =
@@ -39,7 +39,7 @@ export const PostalCodeField = ({ lookup, error, hint, ...fieldProps }) => {
       enterKeyHint="done"
       maxLength={ZIP_PLUS_FOUR_LENGTH}
       error={error || notFoundText}
-      hint={areaText ?? failureText ?? hint}
+      hint={areaText ?? failureText}
       hintColor={area ? 'success' : undefined}
       trailing={error ? null : <LookupIndicator status={status} />}
       {...fieldProps}

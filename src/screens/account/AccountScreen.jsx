@@ -4,7 +4,7 @@ import {
   Card,
   GradientScreen,
   MetricGroup,
-  Notice,
+  RetryNotice,
   OfflineBanner,
 } from '../../components/common';
 import { useCards } from '../../hooks/useCards';
@@ -68,13 +68,10 @@ export const AccountScreen = ({ navigation }) => {
         <MetricGroup metrics={metrics} />
       </Card>
       {queries.some(query => query.isLoadingError) && (
-        <Notice
+        <RetryNotice
           tone="danger"
           message={t('error')}
-          action={{
-            label: t('common:tryAgain'),
-            onPress: refreshProps.onRefresh,
-          }}
+          onRetry={refreshProps.onRefresh}
         />
       )}
       {profile && !profile.isEmailVerified && (

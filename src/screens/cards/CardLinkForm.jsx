@@ -13,10 +13,7 @@ const getConsentNotice = (t, { cards = [], replacedCard }) => {
   return (
     replacedCard &&
     t('consent.replacing', {
-      cardName: t('common:cardLabel', {
-        brand: replacedCard.brand,
-        last4: replacedCard.last4,
-      }),
+      cardName: t('common:cardLabel', replacedCard),
     })
   );
 };

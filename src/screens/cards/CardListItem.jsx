@@ -6,10 +6,7 @@ import { PaymentCardPreview } from './PaymentCardPreview';
 
 export const CardListItem = ({ card, disabled, onRemove, onReplace }) => {
   const { t } = useTranslation('cards');
-  const cardName = t('common:cardLabel', {
-    brand: card.brand,
-    last4: card.last4,
-  });
+  const cardName = t('common:cardLabel', card);
   return (
     <Card isPadded={false}>
       <PaymentCardPreview card={card} />

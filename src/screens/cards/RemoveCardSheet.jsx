@@ -6,14 +6,14 @@ import { PaymentCardPreview } from './PaymentCardPreview';
 
 export const RemoveCardSheet = ({ card, isVisible, onClose }) => {
   const { t } = useTranslation('cards');
-  const removeCard = useRemoveCard();
+  const removeMutation = useRemoveCard();
 
   const closeSheet = () => {
-    removeCard.reset();
+    removeMutation.reset();
     onClose();
   };
   const confirmRemoval = () =>
-    removeCard.mutate(card.id, {
+    removeMutation.mutate(card.id, {
       onSuccess: () => {
         onClose();
         showSuccessToast(t('remove.success'));
@@ -28,8 +28,8 @@ export const RemoveCardSheet = ({ card, isVisible, onClose }) => {
       message={t('remove.message')}
       confirmLabel={t('remove.confirm')}
       cancelLabel={t('remove.cancel')}
-      isLoading={removeCard.isPending}
-      error={removeCard.error?.message}
+      isLoading={removeMutation.isPending}
+      error={removeMutation.error?.message}
       onConfirm={confirmRemoval}
       onClose={closeSheet}
     >

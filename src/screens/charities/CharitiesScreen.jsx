@@ -10,6 +10,7 @@ import {
   NavigationHeader,
   Notice,
   OfflineBanner,
+  OfflineFootnote,
   Screen,
   Section,
   SkeletonList,
@@ -17,7 +18,7 @@ import {
 import { MAX_CHARITY_COUNT, useCharities } from '../../hooks/useCharities';
 import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { ActiveCharityCard } from './ActiveCharityCard';
+import { RaisedTotalCard } from './RaisedTotalCard';
 import {
   RemovableCharityRow,
   SelectableCharityRow,
@@ -34,7 +35,7 @@ const SupportedCharities = ({ charities, isEditing, guardWrite }) => {
   const CharityRow = isEditing ? RemovableCharityRow : SelectableCharityRow;
   return (
     <>
-      {activeCharity && <ActiveCharityCard charity={activeCharity} />}
+      {activeCharity && <RaisedTotalCard charity={activeCharity} />}
       {activeCharity?.active === false && (
         <Notice
           tone="danger"
@@ -60,9 +61,7 @@ const SupportedCharities = ({ charities, isEditing, guardWrite }) => {
           ))}
         </ListGroup>
       </Section>
-      <Footnote icon="information-outline">
-        {t(isEditing ? 'editHint' : 'selectHint')}
-      </Footnote>
+      <Footnote>{t(isEditing ? 'editHint' : 'selectHint')}</Footnote>
       <ConfirmationSheet {...sheetProps} />
     </>
   );
@@ -71,20 +70,19 @@ const SupportedCharities = ({ charities, isEditing, guardWrite }) => {
 const AddCharityFooter = ({ charityCount, writeGuard, onPress }) => {
   const { t } = useTranslation('charities');
   const { isWriteDisabled, disabledMessage } = writeGuard;
-  const isDisabled = isWriteDisabled || charityCount >= MAX_CHARITY_COUNT;
+  const isAtLimit = charityCount >= MAX_CHARITY_COUNT;
   return (
     <>
-      {isDisabled && (
+      {isWriteDisabled && <OfflineFootnote message={disabledMessage} />}
+      {isAtLimit && !isWriteDisabled && (
         <Footnote isCentered>
-          {isWriteDisabled
-            ? disabledMessage
-            : t('limitReached', { maxCount: MAX_CHARITY_COUNT })}
+          {t('limitReached', { maxCount: MAX_CHARITY_COUNT })}
         </Footnote>
       )}
       <Button
         label={t('add')}
         icon="plus"
-        disabled={isDisabled}
+        disabled={isWriteDisabled || isAtLimit}
         onPress={onPress}
       />
     </>
@@ -97,7 +95,7 @@ export const CharitiesScreen = ({ navigation }) => {
   const charitiesQuery = useCharities();
   const { isShowingSavedData, savedAt } = useSavedData(charitiesQuery);
   const writeGuard = useWriteGuard(charitiesQuery);
-  const pullToRefresh = usePullToRefresh(charitiesQuery);
+  const refreshProps = usePullToRefresh(charitiesQuery);
   const charities = charitiesQuery.data;
 
   const editButton = (
@@ -126,7 +124,7 @@ export const CharitiesScreen = ({ navigation }) => {
           />
         )
       }
-      {...pullToRefresh}
+      {...refreshProps}
     >
       {charitiesQuery.isPending && <SkeletonList rowCount={4} />}
       {charitiesQuery.isLoadingError && (

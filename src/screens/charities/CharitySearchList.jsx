@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { loadNextPage } from '../../api/pagination';
 import {
   EmptyState,
@@ -12,19 +11,22 @@ import {
   SkeletonList,
 } from '../../components/common';
 import { useCharitySearch } from '../../hooks/useCharities';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { spacing } from '../../theme';
 
-const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 200;
 
-const SearchPlaceholder = ({ search }) => {
+const SearchPlaceholder = ({ searchQuery }) => {
   const { t } = useTranslation('charities');
-  if (search.isError) {
+  if (searchQuery.isError) {
     return (
-      <ErrorState title={t('search.loadFailed')} onRetry={search.refetch} />
+      <ErrorState
+        title={t('search.loadFailed')}
+        onRetry={searchQuery.refetch}
+      />
     );
   }
-  if (search.isPending) {
+  if (searchQuery.isPending) {
     return <SkeletonList rowCount={6} />;
   }
   return (
@@ -43,9 +45,9 @@ export const CharitySearchList = ({
 }) => {
   const { t } = useTranslation('charities');
   const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), DEBOUNCE_MS);
-  const search = useCharitySearch(query);
-  const charities = search.data ?? [];
+  const query = useSearchQuery(searchText);
+  const searchQuery = useCharitySearch(query);
+  const charities = searchQuery.data ?? [];
 
   return (
     <FlatList
@@ -74,11 +76,11 @@ export const CharitySearchList = ({
           {renderCharity(item)}
         </ListGroupRow>
       )}
-      ListEmptyComponent={<SearchPlaceholder search={search} />}
+      ListEmptyComponent={<SearchPlaceholder searchQuery={searchQuery} />}
       ListFooterComponent={
-        <NextPageFooter query={search} style={styles.footer} />
+        <NextPageFooter query={searchQuery} style={styles.footer} />
       }
-      onEndReached={() => loadNextPage(search)}
+      onEndReached={() => loadNextPage(searchQuery)}
       onEndReachedThreshold={0.5}
     />
   );

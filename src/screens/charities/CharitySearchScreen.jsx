@@ -36,13 +36,13 @@ export const CharitySearchScreen = ({ navigation }) => {
   const { t } = useTranslation('charities');
   const insets = useScreenInsets();
   const { data: supportedCharities = [] } = useCharities();
-  const addition = useAddCharity();
+  const addMutation = useAddCharity();
   const { isWriteDisabled, disabledMessage } = useWriteGuard();
   const isAtLimit = supportedCharities.length >= MAX_CHARITY_COUNT;
   const isDisabled = isWriteDisabled || isAtLimit;
 
   const addCharity = ({ id, name }) =>
-    addition.mutate(id, {
+    addMutation.mutate(id, {
       onSuccess: () => {
         showSuccessToast(t('added', { name }));
         navigation.popTo('Charities');
@@ -62,11 +62,13 @@ export const CharitySearchScreen = ({ navigation }) => {
       <CharityListItem
         charity={charity}
         accessibilityHint={t('search.addHint')}
-        disabled={isDisabled || addition.isPending}
+        disabled={isDisabled || addMutation.isPending}
         onPress={() => addCharity(charity)}
         trailing={
           <AddIndicator
-            isAdding={addition.isPending && addition.variables === charity.id}
+            isAdding={
+              addMutation.isPending && addMutation.variables === charity.id
+            }
             isDisabled={isDisabled}
           />
         }

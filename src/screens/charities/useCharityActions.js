@@ -10,10 +10,10 @@ import {
 /** `activeCharity` is the requested charity while its request is pending, so the radio moves at once. */
 export const useCharitySelection = charities => {
   const { t } = useTranslation('charities');
-  const activation = useActivateCharity();
+  const activateMutation = useActivateCharity();
   const activeCharity = charities.find(charity =>
-    activation.isPending
-      ? charity.id === activation.variables
+    activateMutation.isPending
+      ? charity.id === activateMutation.variables
       : charity.isActive,
   );
 
@@ -21,7 +21,7 @@ export const useCharitySelection = charities => {
     if (!active) {
       showInfoToast(t('closedMessage', { name }));
     } else if (id !== activeCharity?.id) {
-      activation.mutate(id, {
+      activateMutation.mutate(id, {
         onSuccess: () => showSuccessToast(t('activated', { name })),
         onError: error => showErrorToast(error.message),
       });
@@ -34,7 +34,7 @@ export const useCharitySelection = charities => {
 /** `sheetProps` are the props of the ConfirmationSheet that `requestRemoval` opens. */
 export const useCharityRemoval = ({ charities, activeCharity }) => {
   const { t } = useTranslation('charities');
-  const removal = useRemoveCharity();
+  const removeMutation = useRemoveCharity();
   // Kept after the sheet closes, so that its text does not change while it fades.
   const [charity, setCharity] = useState(null);
   const [isVisible, setIsVisible] = useState(false);
@@ -47,7 +47,7 @@ export const useCharityRemoval = ({ charities, activeCharity }) => {
       );
       return;
     }
-    removal.reset();
+    removeMutation.reset();
     setCharity(requestedCharity);
     setIsVisible(true);
   };
@@ -60,9 +60,10 @@ export const useCharityRemoval = ({ charities, activeCharity }) => {
       message: t('removal.message', { name: charity?.name }),
       confirmLabel: t('removal.confirm'),
       cancelLabel: t('removal.cancel'),
-      isLoading: removal.isPending,
-      error: removal.error?.message,
-      onConfirm: () => removal.mutate(charity.id, { onSuccess: closeSheet }),
+      isLoading: removeMutation.isPending,
+      error: removeMutation.error?.message,
+      onConfirm: () =>
+        removeMutation.mutate(charity.id, { onSuccess: closeSheet }),
       onClose: closeSheet,
     },
   };

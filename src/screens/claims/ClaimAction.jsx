@@ -19,20 +19,20 @@ export const ClaimAction = ({ purchase, hasClaim }) => {
   const navigation = useNavigation();
   const { guardWrite } = useWriteGuard();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const filing = useFileClaim();
+  const fileClaimMutation = useFileClaim();
   const { control, handleSubmit } = useForm({ defaultValues: { note: '' } });
   const { field } = useController({ control, name: 'note' });
-  useAnnouncement(filing.isSuccess ? t('filing.filed') : undefined);
+  useAnnouncement(fileClaimMutation.isSuccess ? t('filing.filed') : undefined);
 
   const submitClaim = ({ note }) =>
-    filing.mutate(
+    fileClaimMutation.mutate(
       { ...purchase, note: note.trim() || undefined },
       { onSuccess: () => setIsSheetOpen(false) },
     );
 
   return (
     <>
-      {hasClaim || filing.isSuccess ? (
+      {hasClaim || fileClaimMutation.isSuccess ? (
         <>
           <Notice
             tone="success"
@@ -58,8 +58,8 @@ export const ClaimAction = ({ purchase, hasClaim }) => {
         title={t('filing.title')}
         message={t('filing.message')}
         confirmLabel={t('filing.submit')}
-        isLoading={filing.isPending}
-        error={filing.error?.message}
+        isLoading={fileClaimMutation.isPending}
+        error={fileClaimMutation.error?.message}
         onConfirm={handleSubmit(submitClaim)}
         onClose={() => setIsSheetOpen(false)}
       >

@@ -20,13 +20,14 @@ export const ClaimsScreen = ({ navigation }) => {
   const { t } = useTranslation('claims');
   const query = useClaims();
   const { isShowingSavedData, savedAt } = useSavedData(query);
+  const refreshProps = usePullToRefresh(query);
 
   return (
     <Screen
       header={<NavigationHeader title={t('list.title')} />}
       banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
       contentStyle={styles.content}
-      {...usePullToRefresh(query)}
+      {...refreshProps}
     >
       {query.isPending && <SkeletonList rowCount={3} />}
       {query.isLoadingError && (

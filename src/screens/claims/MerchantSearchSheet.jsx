@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import {
   Badge,
   BottomSheet,
@@ -13,10 +12,9 @@ import {
   SkeletonList,
   TextLink,
 } from '../../components/common';
-import { useMerchantSearch } from '../../hooks/useClaims';
+import { useMerchantSearch } from '../../hooks/useMerchants';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { spacing } from '../../theme';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 const SearchResults = ({ searchText, onSelect }) => {
   const { t } = useTranslation('claims');
@@ -65,7 +63,7 @@ const SearchResults = ({ searchText, onSelect }) => {
 export const MerchantSearchSheet = ({ isVisible, onSelect, onClose }) => {
   const { t } = useTranslation('claims');
   const [searchText, setSearchText] = useState('');
-  const [debouncedText] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const debouncedText = useSearchQuery(searchText);
   return (
     <BottomSheet
       isVisible={isVisible}

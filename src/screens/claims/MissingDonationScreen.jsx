@@ -11,14 +11,15 @@ import {
   SkeletonBlock,
   Text,
 } from '../../components/common';
-import { useCardHistory, useClaims } from '../../hooks/useClaims';
+import { useCardHistory } from '../../hooks/useCards';
+import { useClaims } from '../../hooks/useClaims';
 import { radii, useReducedMotion } from '../../theme';
 import { PurchaseChecker } from './PurchaseChecker';
 
 export const MissingDonationScreen = ({ navigation }) => {
   const { t } = useTranslation('claims');
   const scrollRef = useRef(null);
-  const isMotionReduced = useReducedMotion();
+  const shouldReduceMotion = useReducedMotion();
   const cardsQuery = useCardHistory();
   const { data: claims = [] } = useClaims();
   const openClaimCount = claims.filter(claim => claim.status === 'open').length;
@@ -26,7 +27,7 @@ export const MissingDonationScreen = ({ navigation }) => {
   const scrollToResult = ({ nativeEvent }) =>
     scrollRef.current?.scrollTo({
       y: nativeEvent.layout.y,
-      animated: !isMotionReduced,
+      animated: !shouldReduceMotion,
     });
 
   return (

@@ -9,7 +9,7 @@ import {
   ListGroup,
   ListItem,
   NavigationHeader,
-  Notice,
+  RetryNotice,
   OfflineBanner,
   Screen,
   Section,
@@ -64,11 +64,11 @@ const DetailPlaceholder = ({ query }) => {
 const TimelinePlaceholder = ({ query }) => {
   const { t } = useTranslation('donations');
   return query.isError ? (
-    <Notice
+    <RetryNotice
       tone="neutral"
       icon="cloud-off-outline"
       message={t('detail.timelineUnavailable')}
-      action={{ label: t('common:tryAgain'), onPress: () => query.refetch() }}
+      onRetry={query.refetch}
     />
   ) : (
     <Skeleton>
@@ -84,12 +84,13 @@ export const DonationDetailScreen = ({ navigation, route }) => {
   const source = selectNewestSource(query, cachedRow);
   const donation = source.data;
   const { isShowingSavedData, savedAt } = useSavedData(source);
+  const refreshProps = usePullToRefresh(query);
 
   return (
     <Screen
       header={<NavigationHeader title={t('detail.title')} />}
       banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
-      {...usePullToRefresh(query)}
+      {...refreshProps}
     >
       {donation ? (
         <>

@@ -18,10 +18,12 @@ import { formatMoney } from '../../utils/numbers';
 const ShareOptions = ({ filter, charityName, totalCents }) => {
   const { t } = useTranslation('donations');
   const isOffline = useIsOffline();
-  const textShare = useShareText();
-  const csvExport = useExportDonations();
-  const lastAttempt =
-    textShare.submittedAt > csvExport.submittedAt ? textShare : csvExport;
+  const shareMutation = useShareText();
+  const exportMutation = useExportDonations();
+  const latestMutation =
+    shareMutation.submittedAt > exportMutation.submittedAt
+      ? shareMutation
+      : exportMutation;
   const message = t(
     filter.year ? 'share.yearMessage' : 'share.allYearsMessage',
     {
@@ -41,21 +43,21 @@ const ShareOptions = ({ filter, charityName, totalCents }) => {
           {message}
         </Text>
       </GradientCard>
-      {lastAttempt.isError && (
+      {latestMutation.isError && (
         <Notice tone="danger" message={t('share.error')} />
       )}
       <Button
         icon="share-variant"
         label={t('share.shareTotal')}
-        onPress={() => textShare.mutate(message)}
+        onPress={() => shareMutation.mutate(message)}
       />
       <Button
         variant="secondary"
         icon="file-delimited-outline"
         label={t('share.exportCsv')}
         disabled={isOffline}
-        isLoading={csvExport.isPending}
-        onPress={() => csvExport.mutate(filter)}
+        isLoading={exportMutation.isPending}
+        onPress={() => exportMutation.mutate(filter)}
       />
       {isOffline ? (
         <OfflineFootnote message={t('share.exportOffline')} />

@@ -1,4 +1,3 @@
-import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +8,7 @@ import {
   tones,
   useTheme,
 } from '../../theme';
-import { formatDate, formatMonthDay } from '../../utils/dates';
+import { formatMonthDay, formatRecentDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { buildTimelineSteps } from './timelineSteps';
 
@@ -45,9 +44,7 @@ const ChangeDate = ({ changedAt }) => {
     </Text>
   ) : (
     <Text variant="caption" color="onSurfaceVariant">
-      {isThisYear(changedAt)
-        ? formatMonthDay(changedAt)
-        : formatDate(changedAt)}
+      {formatRecentDate(changedAt)}
     </Text>
   );
 };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   GradientView,
-  Notice,
+  RetryNotice,
   Skeleton,
   SkeletonBlock,
 } from '../../components/common';
@@ -49,10 +49,10 @@ export const SummarySection = ({ query, year }) => {
   }
   if (query.isLoadingError) {
     return (
-      <Notice
+      <RetryNotice
         tone="danger"
         message={t('summary.error')}
-        action={{ label: t('common:tryAgain'), onPress: () => query.refetch() }}
+        onRetry={query.refetch}
       />
     );
   }

@@ -46,11 +46,9 @@ const EventsPlaceholder = ({
   );
 };
 
-export const EventsScreen = ({ navigation, route }) => {
+export const EventsScreen = ({ navigation }) => {
   const { t } = useTranslation('merchants');
-  const [isFollowedOnly, setIsFollowedOnly] = useState(
-    route.params?.isFollowedOnly === true,
-  );
+  const [isFollowedOnly, setIsFollowedOnly] = useState(false);
   const eventsQuery = useEvents({ isFollowedOnly });
   const { isShowingSavedData, savedAt } = useSavedData(eventsQuery);
 

@@ -4,6 +4,7 @@ import {
   Footnote,
   GradientScreen,
   Notice,
+  RetryNotice,
   OfflineBanner,
   PromptCard,
   SkeletonList,
@@ -24,13 +25,10 @@ const DetailSections = ({ detailQuery }) => {
   const { t } = useTranslation('merchants');
   if (detailQuery.isLoadingError) {
     return (
-      <Notice
+      <RetryNotice
         tone="danger"
         message={t('detail.sectionsFailed')}
-        action={{
-          label: t('common:tryAgain'),
-          onPress: () => detailQuery.refetch(),
-        }}
+        onRetry={detailQuery.refetch}
       />
     );
   }
@@ -56,6 +54,7 @@ export const MerchantDetails = ({ merchant, detailQuery }) => {
   const charityName = useActiveCharity().data?.name;
   const { isFollowed, toggleFollow } = useFollow(merchant);
   const { isShowingSavedData, savedAt } = useSavedData(detailQuery);
+  const refreshProps = usePullToRefresh(detailQuery);
   const { isWriteDisabled, disabledMessage } = useWriteGuard(detailQuery);
 
   return (
@@ -69,7 +68,7 @@ export const MerchantDetails = ({ merchant, detailQuery }) => {
         />
       }
       banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
-      {...usePullToRefresh(detailQuery)}
+      {...refreshProps}
     >
       {merchant.status === 'paused' ? (
         <PromptCard

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Notice, PromptCard } from '../../components/common';
+import { Button, RetryNotice, PromptCard } from '../../components/common';
 import { useMapMerchants } from '../../hooks/useMerchants';
 import { createThemedStyles } from '../../theme';
 import { MerchantMap } from './map/MerchantMap';
@@ -69,12 +69,9 @@ export const MapResults = ({
           />
         )}
         {isListPartial && mapQuery.isLoadingError && (
-          <Notice
+          <RetryNotice
             message={t('results.partialMap', { count: merchants.length })}
-            action={{
-              label: t('common:tryAgain'),
-              onPress: () => mapQuery.refetch(),
-            }}
+            onRetry={mapQuery.refetch}
           />
         )}
       </View>

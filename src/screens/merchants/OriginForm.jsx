@@ -10,7 +10,7 @@ import {
 } from '../../components/common';
 import { PostalCodeField } from '../../components/postal/PostalCodeField';
 import { useWriteGuard } from '../../hooks/useOffline';
-import { useLocationPermission } from '../../hooks/useOrigin';
+import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { usePostalLookup } from '../../hooks/usePostalLookup';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { spacing } from '../../theme';
@@ -42,7 +42,7 @@ const LocationRequest = ({ isLocating, onGranted }) => {
 
 const PostalCodeForm = ({ savedPostalCode, onSaved }) => {
   const { t } = useTranslation('merchants');
-  const updateProfile = useUpdateProfile();
+  const updateMutation = useUpdateProfile();
   const { isWriteDisabled, disabledMessage } = useWriteGuard();
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { postalCode: savedPostalCode ?? '' },
@@ -53,9 +53,10 @@ const PostalCodeForm = ({ savedPostalCode, onSaved }) => {
     rules: { required: t('postal.required') },
   });
   const lookup = usePostalLookup(field.value);
+  const canSubmit = !isWriteDisabled && !updateMutation.isPending;
 
   const submitForm = handleSubmit(fields =>
-    updateProfile.mutate(fields, {
+    updateMutation.mutate(fields, {
       onSuccess: onSaved,
       onError: ({ message }) => setError('postalCode', { message }),
     }),
@@ -67,7 +68,7 @@ const PostalCodeForm = ({ savedPostalCode, onSaved }) => {
         ref={field.ref}
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={canSubmit ? submitForm : undefined}
         lookup={lookup}
         error={fieldState.error?.message}
       />
@@ -75,7 +76,7 @@ const PostalCodeForm = ({ savedPostalCode, onSaved }) => {
       <Button
         label={t('origin.submit')}
         disabled={isWriteDisabled}
-        isLoading={updateProfile.isPending}
+        isLoading={updateMutation.isPending}
         onPress={submitForm}
       />
     </>

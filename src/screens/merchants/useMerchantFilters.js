@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
 
 export const RADIUS_OPTIONS_KM = [5, 10, 25, 50];
 
 const DEFAULT_RADIUS_KM = 10;
-const SEARCH_DEBOUNCE_MS = 250;
 const EMPTY_INPUTS = { searchText: '', category: undefined, followed: false };
 
 /** `inputs` is what the controls show, and `filters` is what the server is asked for. */
@@ -14,7 +13,7 @@ export const useMerchantFilters = () => {
     radiusKm: DEFAULT_RADIUS_KM,
   });
   const { searchText, ...selections } = inputs;
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useSearchQuery(searchText);
   const updateInputs = changes =>
     setInputs(current => ({ ...current, ...changes }));
 

@@ -16,7 +16,7 @@ import {
 } from '../../hooks/useNotifications';
 import { useWriteGuard } from '../../hooks/useOffline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { useOpenNotification } from '../../hooks/usePushMessages';
+import { useOpenNotification } from '../../hooks/useOpenNotification';
 import { sizes, spacing } from '../../theme';
 import { showErrorToast } from '../../utils/toast';
 

@@ -15,15 +15,20 @@ import {
 } from '../../components/common';
 import { PushPermissionCard } from '../../components/notifications/PushPermissionCard';
 import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
-import { usePrefs, useSetPreference } from '../../hooks/usePrefs';
+import { usePreferences, useSetPreference } from '../../hooks/usePreferences';
 import { useProfile } from '../../hooks/useProfile';
 import { usePushPermission } from '../../hooks/usePushPermission';
 
-const PreferenceSwitch = ({ name, icon, prefsQuery, disabled = false }) => {
+const PreferenceSwitch = ({
+  name,
+  icon,
+  preferencesQuery,
+  disabled = false,
+}) => {
   const { t } = useTranslation('notifications');
   const { mutate: setPreference } = useSetPreference();
-  const { guardWrite } = useWriteGuard(prefsQuery);
-  const isChecked = prefsQuery.data[name] && !disabled;
+  const { guardWrite } = useWriteGuard(preferencesQuery);
+  const isChecked = preferencesQuery.data[name] && !disabled;
   return (
     <ListItem
       role="switch"
@@ -39,11 +44,11 @@ const PreferenceSwitch = ({ name, icon, prefsQuery, disabled = false }) => {
   );
 };
 
-const PreferenceSections = ({ prefsQuery }) => {
+const PreferenceSections = ({ preferencesQuery }) => {
   const { t } = useTranslation('notifications');
   const { data: profile } = useProfile();
   const { status = 'granted', enablePush } = usePushPermission();
-  const pushProps = { prefsQuery, disabled: status === 'denied' };
+  const pushProps = { preferencesQuery, disabled: status === 'denied' };
 
   return (
     <>
@@ -69,12 +74,12 @@ const PreferenceSections = ({ prefsQuery }) => {
           <PreferenceSwitch
             name="emailOffers"
             icon="tag"
-            prefsQuery={prefsQuery}
+            preferencesQuery={preferencesQuery}
           />
           <PreferenceSwitch
             name="emailSummary"
             icon="chart-box"
-            prefsQuery={prefsQuery}
+            preferencesQuery={preferencesQuery}
           />
         </ListGroup>
       </Section>
@@ -92,23 +97,24 @@ const PreferenceSections = ({ prefsQuery }) => {
 
 export const NotificationSettingsScreen = () => {
   const { t } = useTranslation('notifications');
-  const prefsQuery = usePrefs();
-  const { isShowingSavedData, savedAt } = useSavedData(prefsQuery);
+  const preferencesQuery = usePreferences();
+  const { isShowingSavedData, savedAt } = useSavedData(preferencesQuery);
 
   return (
     <Screen
       header={<NavigationHeader title={t('settings.title')} />}
       banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
     >
-      {prefsQuery.isPending && <SkeletonList rowCount={4} />}
-      {prefsQuery.isLoadingError && (
+      {preferencesQuery.isPending && <SkeletonList rowCount={4} />}
+      {preferencesQuery.isLoadingError && (
         <ErrorState
           title={t('settings.errorTitle')}
-          onRetry={() => prefsQuery.refetch()}
-          isRetrying={prefsQuery.isFetching}
+          onRetry={preferencesQuery.refetch}
         />
       )}
-      {prefsQuery.data && <PreferenceSections prefsQuery={prefsQuery} />}
+      {preferencesQuery.data && (
+        <PreferenceSections preferencesQuery={preferencesQuery} />
+      )}
     </Screen>
   );
 };

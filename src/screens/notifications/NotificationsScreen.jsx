@@ -27,13 +27,7 @@ const InboxContent = ({ query }) => {
     return <SkeletonList rowCount={6} />;
   }
   if (query.isLoadingError) {
-    return (
-      <ErrorState
-        title={t('inbox.errorTitle')}
-        onRetry={() => query.refetch()}
-        isRetrying={query.isFetching}
-      />
-    );
+    return <ErrorState title={t('inbox.errorTitle')} onRetry={query.refetch} />;
   }
   if (query.data.length === 0) {
     return (

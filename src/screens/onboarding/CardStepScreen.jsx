@@ -22,16 +22,14 @@ export const CardStepScreen = ({ navigation }) => {
     <Screen
       header={<OnboardingProgress stepName="card" />}
       footer={
-        linkedCard ? (
+        firstCard || linkedCard ? (
           <Button label={t('onboarding.continue')} onPress={openNextStep} />
         ) : (
-          !firstCard && (
-            <Button
-              label={t('onboarding.card.skip')}
-              variant="text"
-              onPress={openNextStep}
-            />
-          )
+          <Button
+            label={t('onboarding.card.skip')}
+            variant="text"
+            onPress={openNextStep}
+          />
         )
       }
     >
@@ -39,10 +37,7 @@ export const CardStepScreen = ({ navigation }) => {
         <EmptyState
           illustration={<SecureCardIllustration />}
           title={t('onboarding.card.linkedTitle', {
-            cardLabel: t('common:cardLabel', {
-              brand: linkedCard.brand,
-              last4: linkedCard.last4,
-            }),
+            cardLabel: t('common:cardLabel', linkedCard),
           })}
           message={t('onboarding.card.linkedMessage')}
         />

@@ -29,7 +29,7 @@ export const CharityStepScreen = ({ navigation }) => {
   const { t } = useTranslation('entry');
   const [selectedCharity, setSelectedCharity] = useState(null);
   const [savedCharityId, setSavedCharityId] = useState(null);
-  const choice = useChooseFirstCharity();
+  const chooseMutation = useChooseFirstCharity();
   const { guardWrite } = useWriteGuard();
 
   const selectCharity = charity => {
@@ -38,7 +38,7 @@ export const CharityStepScreen = ({ navigation }) => {
   };
 
   const saveChoice = () =>
-    choice.mutate(
+    chooseMutation.mutate(
       {
         charityId: selectedCharity.id,
         previousCharityId: savedCharityId,
@@ -67,7 +67,7 @@ export const CharityStepScreen = ({ navigation }) => {
       <Button
         label={t('onboarding.continue')}
         disabled={!selectedCharity}
-        isLoading={choice.isPending}
+        isLoading={chooseMutation.isPending}
         onPress={guardWrite(saveChoice)}
       />
     </>

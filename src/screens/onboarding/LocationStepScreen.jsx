@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Divider, Notice, Screen, Text } from '../../components/common';
 import { PostalCodeField } from '../../components/postal/PostalCodeField';
-import { useLocationPermission } from '../../hooks/useOrigin';
+import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { usePostalLookup } from '../../hooks/usePostalLookup';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { spacing } from '../../theme';
@@ -14,13 +14,13 @@ import { OnboardingProgress, OnboardingTitle } from './OnboardingHeader';
 const LocationPermission = () => {
   const { t } = useTranslation('entry', { keyPrefix: 'onboarding.location' });
   const { status, isBlocked, requestPermission } = useLocationPermission();
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequested, setHasRequested] = useState(false);
   const isGranted = status === 'granted';
-  const isRefused = !isGranted && (hasAsked || isBlocked);
+  const isRefused = !isGranted && (hasRequested || isBlocked);
 
-  const askForPermission = async () => {
+  const requestLocation = async () => {
     await requestPermission();
-    setHasAsked(true);
+    setHasRequested(true);
   };
 
   return (
@@ -32,7 +32,7 @@ const LocationPermission = () => {
           label={t(isBlocked ? 'openSettings' : 'allow')}
           icon="crosshairs-gps"
           variant="outline"
-          onPress={askForPermission}
+          onPress={requestLocation}
         />
       )}
       <View style={styles.separator}>
@@ -55,7 +55,7 @@ const LocationPermission = () => {
 /** Both inputs are optional: Merchants asks again when it has neither. */
 export const LocationStepScreen = ({ onFinish }) => {
   const { t } = useTranslation('entry');
-  const profileUpdate = useUpdateProfile();
+  const updateMutation = useUpdateProfile();
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { postalCode: '' },
   });
@@ -76,7 +76,7 @@ export const LocationStepScreen = ({ onFinish }) => {
       onFinish();
       return;
     }
-    profileUpdate.mutate(
+    updateMutation.mutate(
       { postalCode },
       {
         onSuccess: onFinish,
@@ -93,7 +93,7 @@ export const LocationStepScreen = ({ onFinish }) => {
       footer={
         <Button
           label={t('onboarding.location.finish')}
-          isLoading={profileUpdate.isPending}
+          isLoading={updateMutation.isPending}
           onPress={submitStep}
         />
       }
@@ -108,7 +108,7 @@ export const LocationStepScreen = ({ onFinish }) => {
           lookup={lookup}
           error={fieldState.error?.message}
           onChangeText={field.onChange}
-          onSubmitEditing={submitStep}
+          onSubmitEditing={updateMutation.isPending ? undefined : submitStep}
         />
       </View>
     </Screen>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -10,6 +10,7 @@ import {
   Touchable,
 } from '../../../components/common';
 import { createThemedStyles } from '../../../theme';
+import { openExternalUrl } from '../../../utils/externalUrl';
 
 const CREDIT_URLS = {
   openStreetMap: 'https://www.openstreetmap.org/copyright',
@@ -35,7 +36,7 @@ const CreditsSheet = ({ isVisible, onClose }) => {
           <TextLink
             label={t(`credits.${source}.name`)}
             icon="open-in-new"
-            onPress={() => Linking.openURL(url)}
+            onPress={() => openExternalUrl(url)}
           />
           <Text variant="caption" color="onSurfaceVariant">
             {t(`credits.${source}.detail`)}

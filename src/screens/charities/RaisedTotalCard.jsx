@@ -6,7 +6,7 @@ import { spacing } from '../../theme';
 import { formatMonthYear } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 
-export const ActiveCharityCard = ({ charity }) => {
+export const RaisedTotalCard = ({ charity }) => {
   const { t } = useTranslation('charities');
   return (
     <GradientCard ringsCenter={{ bottom: 44, right: 52 }} style={styles.card}>
