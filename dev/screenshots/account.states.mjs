@@ -76,3 +76,15 @@ captureState('how-it-works', async ({ page, openDemo }) => {
   await openDemo('/how-it-works');
   await clickButton(page, 'Does it cost me anything?');
 });
+
+captureState('how-it-works-scrolled', async ({ page, openDemo }) => {
+  await openDemo('/how-it-works');
+  await page.getByText('Check a purchase').scrollIntoViewIfNeeded();
+});
+
+captureState('edit-profile-offline', async ({ page, openDemo }) => {
+  await openDemo('/profile');
+  await page.getByText(/merchants within/).waitFor();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+});

@@ -42,11 +42,14 @@ captureState('cards-offline', async ({ page, openDemo }) => {
   await expect(page.getByRole('button', { name: 'Add Card' })).toBeDisabled();
 });
 
-captureState('cards-limit', async ({ page, openDemo }) => {
-  await editResponse(page, '/cards', json => ({
+const fillCardList = page =>
+  editResponse(page, '/cards', json => ({
     ...json,
     items: CARD_BRANDS.map(brand => ({ ...json.items[0], id: brand, brand })),
   }));
+
+captureState('cards-limit', async ({ page, openDemo }) => {
+  await fillCardList(page);
   await openDemo('/cards');
   await waitForCards(page);
 });
@@ -60,6 +63,12 @@ captureState('cards-remove', async ({ page, openDemo }) => {
 captureState('add-card-consent', async ({ page, openDemo }) => {
   await openDemo('/cards/add');
   await page.getByRole('checkbox').click();
+});
+
+captureState('add-card-limit', async ({ page, openDemo }) => {
+  await fillCardList(page);
+  await openDemo('/cards/add');
+  await expect(page.getByText(/the most you can link/)).toBeVisible();
 });
 
 captureState('add-card-replace', async ({ page, openDemo }) => {

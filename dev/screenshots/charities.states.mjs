@@ -107,3 +107,10 @@ captureState('charity-search-error', async ({ page, openDemo }) => {
   await openDemo('/charities/search');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
 });
+
+captureState('charity-search-offline', async ({ page, openDemo }) => {
+  await openDemo('/charities/search');
+  await page.getByText('Added').first().waitFor();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^You’re offline/)).toBeVisible();
+});

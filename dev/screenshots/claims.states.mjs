@@ -52,6 +52,25 @@ captureState('missing-donation-search', async ({ page, openDemo }) => {
   ).toBeVisible();
 });
 
+captureState('missing-donation-search-empty', async ({ page, openDemo }) => {
+  await openDemo('/missing-donation');
+  await page.getByRole('button', { name: 'Merchant', exact: true }).click();
+  await page.getByRole('searchbox').fill('zzqx');
+  await expect(page.getByText('No merchant by that name')).toBeVisible();
+});
+
+captureState('missing-donation-loading', async ({ page, openDemo }) => {
+  await stallRoute(page, /^\/cards/);
+  await openDemo('/missing-donation');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+});
+
+captureState('missing-donation-error', async ({ page, openDemo }) => {
+  await failRoute(page, /^\/cards/);
+  await openDemo('/missing-donation');
+  await expect(page.getByText('We couldn’t load your cards')).toBeVisible();
+});
+
 captureState('missing-donation-expired', async fixtures => {
   const { api } = fixtures;
   const { items } = await api.sendAs(DEMO_SUPPORTER, 'GET', '/cards');

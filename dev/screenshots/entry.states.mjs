@@ -1,6 +1,6 @@
 import { openCardForm } from '../../e2e/helpers/card-form.mjs';
 import { chooseFirstCharity } from '../../e2e/helpers/entry.mjs';
-import { captureState, expect, failRoute } from './capture.mjs';
+import { captureState, expect, failRoute, stallRoute } from './capture.mjs';
 
 const openSheet = async (page, buttonName) => {
   await page.goto('/');
@@ -37,20 +37,26 @@ captureState('signed-out-toast', async ({ page, openApp }) => {
   await expect(page.getByText(/been signed out/)).toBeVisible();
 });
 
-const openCardStep = async ({ page, api, openApp }) => {
-  await openApp(await api.createSupporter({ hasCharity: false }));
+const openCardStep = async ({ page, api, openApp }, path) => {
+  await openApp(await api.createSupporter({ hasCharity: false }), path);
   await chooseFirstCharity(page);
   await expect(page.getByText('Step 2 of 3')).toBeVisible();
 };
 
-const openLocationStep = async fixtures => {
-  await openCardStep(fixtures);
+const openLocationStep = async (fixtures, path) => {
+  await openCardStep(fixtures, path);
   await fixtures.page.getByRole('button', { name: 'Skip for now' }).click();
 };
 
 captureState('onboarding-charity', async ({ page, api, openApp }) => {
   await openApp(await api.createSupporter({ hasCharity: false }));
   await page.getByRole('radio').first().click();
+});
+
+captureState('onboarding-charity-error', async ({ page, api, openApp }) => {
+  await failRoute(page, '/charities/search');
+  await openApp(await api.createSupporter({ hasCharity: false }));
+  await expect(page.getByText('We couldn’t load charities')).toBeVisible();
 });
 
 captureState('onboarding-card', openCardStep);
@@ -74,6 +80,21 @@ captureState('onboarding-location-error', async fixtures => {
   await page.getByRole('button', { name: 'Allow location' }).click();
   await page.getByLabel('Postal code').fill('00000');
   await expect(page.getByText('Postal code not found')).toBeVisible();
+});
+
+captureState('onboarding-location-permission-denied', async fixtures => {
+  await openLocationStep(fixtures, '/?location=blocked');
+  await expect(fixtures.page.getByText(/^Location is off/)).toBeVisible();
+});
+
+captureState('legal-page-error', async ({ page, openDemo }) => {
+  await page.clock.install();
+  await stallRoute(page, '/legal/privacy');
+  await openDemo('/account');
+  await page.getByText('Privacy Policy').click();
+  await page.getByLabel('Loading page').waitFor();
+  await page.clock.fastForward('00:16');
+  await expect(page.getByText('We couldn’t load this page')).toBeVisible();
 });
 
 captureState('legal-page', async ({ page, openDemo }) => {

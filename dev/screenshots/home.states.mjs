@@ -24,6 +24,14 @@ captureState('home-loaded', async ({ page, openDemo }) => {
   await waitForHome(page);
 });
 
+captureState('home-scrolled', async ({ page, openDemo }) => {
+  await openDemo('/');
+  await waitForHome(page);
+  await page
+    .getByText('Double-donation days')
+    .evaluate(heading => heading.scrollIntoView());
+});
+
 captureState('home-new-account', async ({ page, api, openApp }) => {
   await openApp(await api.createSupporter());
   await waitForHome(page);

@@ -32,7 +32,7 @@ const SCREENS = [
     name: 'merchants',
     apiPath: '/merchants',
     getPath: () => '/merchants',
-    loadedText: 'nearest first',
+    loadedText: /\d nearby/,
   },
   {
     name: 'merchant-detail',
@@ -100,6 +100,16 @@ captureState('merchants-no-origin', async ({ page, api, openApp }) => {
   await expect(page.getByText('Where do you shop?')).toBeVisible();
 });
 
+captureState('merchants-permission-denied', async ({ page, api, openApp }) => {
+  await openApp(await api.createSupporter(), '/merchants?location=blocked');
+  await expect(page.getByText('Allow location in Settings')).toBeVisible();
+});
+
+captureState('merchants-device-location', async ({ page, openDemo }) => {
+  await openDemo('/merchants?location=granted');
+  await expect(page.getByText(/^Near you/)).toBeVisible();
+});
+
 captureState('merchants-origin-sheet', async ({ page, openDemo }) => {
   await openDemo('/merchants');
   await page.getByText(/^Near \d/).click();
@@ -120,6 +130,16 @@ captureState('merchant-detail-paused', async ({ page, api, openDemo }) => {
   }));
   await openDemo(await findDetailPath(api, 'followed=true'));
   await expect(page.getByText('Donations are paused here')).toBeVisible();
+});
+
+captureState('merchant-detail-scrolled', async ({ page, api, openDemo }) => {
+  await openDemo(await findDetailPath(api, 'followed=true'));
+  await page.getByText('Current offer').scrollIntoViewIfNeeded();
+});
+
+captureState('merchant-detail-not-found', async ({ page, openDemo }) => {
+  await openDemo('/merchants/999999999');
+  await expect(page.getByText('We couldn’t find this merchant')).toBeVisible();
 });
 
 captureState('events-empty', async ({ page, api, openApp }) => {

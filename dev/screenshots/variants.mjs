@@ -26,15 +26,28 @@ export function scaleText(fontScale) {
   window.previewFontScale = fontScale;
   // react-native-web drops maxFontSizeMultiplier, so the app's main limits are repeated here.
   const maxScalesByFontSize = { '44px': 1.3, '28px': 1.5 };
-  const maxTabScale = 1.3;
+  const maxScalesBySelector = {
+    '[role=tab]': 1.3,
+    '[role=radiogroup] > [role=radio]': 1.5,
+  };
+  const screenTitle = { fontSize: '17px', maxScale: 1.5 };
   const scaledElements = new WeakSet();
+
+  const findMaxScale = (element, fontSize) => {
+    if (element.matches('h1') && fontSize === screenTitle.fontSize) {
+      return screenTitle.maxScale;
+    }
+    const selector = Object.keys(maxScalesBySelector).find(key =>
+      element.closest(key),
+    );
+    return maxScalesBySelector[selector] ?? maxScalesByFontSize[fontSize];
+  };
 
   const measureText = element => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    const maxScale = element.closest('[role=tab]')
-      ? maxTabScale
-      : maxScalesByFontSize[fontSize];
-    const scale = fontFamily.includes('Inter-') ? (maxScale ?? fontScale) : 1;
+    const scale = fontFamily.includes('Inter-')
+      ? (findMaxScale(element, fontSize) ?? fontScale)
+      : 1;
     return { element, fontSize, lineHeight, scale };
   };
 
