@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MAX_ROW_FONT_SCALE = 1.3;
 const MIN_REGULAR_WIDTH = 350;
-const MIN_REGULAR_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 660;
 
 /** True when the system text size is too large for two columns of text in one row. */
 export const useHasLargeText = () =>

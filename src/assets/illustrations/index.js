@@ -9,6 +9,7 @@ export {
   ConnectionErrorIllustration,
   EmptyInboxIllustration,
   EmptyResultsIllustration,
+  HeartSearchIllustration,
 } from './placeholders';
 export { GradientDefinition } from './shapes';
 export { WelcomeIllustration } from './WelcomeIllustration';

@@ -1,11 +1,17 @@
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { illustrationColors as palette, useTheme } from '../../theme';
+import {
+  illustrationColors as palette,
+  useIsCompactHeight,
+  useTheme,
+} from '../../theme';
 import { AwningShape, HeartShape, RoundStroke, SparkleShape } from './shapes';
 
 const PlaceholderFrame = ({ children }) => {
   const { colors } = useTheme();
+  // A smaller picture keeps the button under it in view.
+  const height = useIsCompactHeight() ? 104 : 180;
   return (
-    <Svg width={220} height={180} viewBox="0 0 220 180" aria-hidden>
+    <Svg width={220} height={height} viewBox="0 0 220 180" aria-hidden>
       <Circle
         cx={110}
         cy={90}
@@ -24,6 +30,39 @@ const PlaceholderFrame = ({ children }) => {
     </Svg>
   );
 };
+
+const MagnifierShape = () => {
+  const { colors } = useTheme();
+  return (
+    <>
+      <RoundStroke
+        d="M168 138l17 17"
+        color={colors.illustrationOutline}
+        width={9}
+      />
+      <Circle
+        cx={152}
+        cy={122}
+        r={22}
+        fill={palette.white}
+        stroke={colors.illustrationOutline}
+        strokeWidth={6}
+      />
+      <RoundStroke
+        d="M141 120a11 11 0 0 1 10-10"
+        color={palette.teal}
+        width={3}
+      />
+    </>
+  );
+};
+
+export const HeartSearchIllustration = () => (
+  <PlaceholderFrame>
+    <HeartShape x={106} y={88} scale={3.4} rotation={-8} />
+    <MagnifierShape />
+  </PlaceholderFrame>
+);
 
 export const EmptyResultsIllustration = () => {
   const { colors } = useTheme();
@@ -45,24 +84,7 @@ export const EmptyResultsIllustration = () => {
         color={colors.illustrationOutline}
         width={3}
       />
-      <RoundStroke
-        d="M168 138l17 17"
-        color={colors.illustrationOutline}
-        width={9}
-      />
-      <Circle
-        cx={152}
-        cy={122}
-        r={22}
-        fill={palette.white}
-        stroke={colors.illustrationOutline}
-        strokeWidth={6}
-      />
-      <RoundStroke
-        d="M141 120a11 11 0 0 1 10-10"
-        color={palette.teal}
-        width={3}
-      />
+      <MagnifierShape />
     </PlaceholderFrame>
   );
 };

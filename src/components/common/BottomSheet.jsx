@@ -12,7 +12,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   durations,
+  sizes,
   spacing,
+  useIsCompactHeight,
   useTimingValue,
 } from '../../theme';
 import { FormScrollView } from './FormScrollView';
@@ -92,6 +94,8 @@ export const BottomSheet = ({
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // A tall sheet leaves the screen's title whole or covers it, and never cuts through it.
+  const topMargin = useIsCompactHeight() ? spacing.xxs : sizes.navigationHeader;
   return (
     <Modal
       visible={isVisible}
@@ -104,7 +108,7 @@ export const BottomSheet = ({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
+        style={[styles.container, { paddingTop: insets.top + topMargin }]}
       >
         <Pressable
           role="button"

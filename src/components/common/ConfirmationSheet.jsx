@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -23,6 +23,8 @@ export const ConfirmationSheet = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const isCompact = useIsCompactHeight();
+
   // The sheet stays open during the request, because it is where `error` is shown.
   const closeUnlessLoading = () => {
     if (!isLoading) {
@@ -37,12 +39,14 @@ export const ConfirmationSheet = ({
       onClose={closeUnlessLoading}
     >
       <View style={styles.heading}>
-        <IconTile
-          icon={icon}
-          tone={isDestructive ? 'danger' : 'accent'}
-          size={48}
-          style={styles.icon}
-        />
+        {!isCompact && (
+          <IconTile
+            icon={icon}
+            tone={isDestructive ? 'danger' : 'accent'}
+            size={48}
+            style={styles.icon}
+          />
+        )}
         <Text role="heading" variant="headline">
           {title}
         </Text>

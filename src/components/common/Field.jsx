@@ -65,7 +65,7 @@ export const FieldValue = ({
       <Text
         variant={value ? 'input' : 'body'}
         color={value ? 'onSurface' : 'onSurfaceVariant'}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.value}
       >
         {value || placeholder}
@@ -121,5 +121,5 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   },
   focusedBorder: { borderWidth: 2, borderColor: colors.textLink },
   errorBorder: { borderWidth: 2, borderColor: colors.danger },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: spacing.xs },
 }));

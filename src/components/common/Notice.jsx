@@ -51,6 +51,10 @@ export const RetryNotice = ({ onRetry, ...noticeProps }) => {
   );
 };
 
+export const OfflineNotice = ({ message }) => (
+  <Notice tone="neutral" icon="cloud-off-outline" message={message} />
+);
+
 /** An icon and a line of secondary text, without a background. */
 export const Footnote = ({
   icon = 'information-outline',

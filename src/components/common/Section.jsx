@@ -40,10 +40,12 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     zIndex: 1,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   action: { justifyContent: 'flex-end' },
 });

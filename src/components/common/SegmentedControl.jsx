@@ -38,6 +38,7 @@ export const SegmentedControl = ({
                 variant="captionStrong"
                 color={color}
                 align="center"
+                maxFontSizeMultiplier={1.5}
                 style={styles.label}
               >
                 {option.label}

@@ -90,11 +90,40 @@ export const SkeletonList = ({ rowCount = 6, style }) => {
   );
 };
 
+/** Stands for one card of label and value lines. `header` spans the card above them. */
+export const SkeletonCard = ({ header, lineCount }) => {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <Card isPadded={false}>
+        {header}
+        <View style={styles.cardLines}>
+          {Array.from({ length: lineCount }, (_, index) => (
+            <View key={index} style={styles.cardLine}>
+              <SkeletonBlock
+                width={index % 2 === 0 ? '45%' : '35%'}
+                height={14}
+              />
+              <SkeletonBlock width={52} height={14} />
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Skeleton>
+  );
+};
+
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   block: { backgroundColor: colors.skeleton },
   gradientBlock: { backgroundColor: colors.gradientPlaceholder },
   list: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.md },
+  cardLines: {
+    gap: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  cardLine: { flexDirection: 'row', justifyContent: 'space-between' },
   trailingLines: { alignItems: 'flex-end', gap: spacing.sm },
 }));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { createThemedStyles, useTheme } from '../../theme';
+import { createThemedStyles, useIsCompactWidth, useTheme } from '../../theme';
 import { Field, FieldBox } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -64,15 +64,18 @@ export const TextField = ({
   );
 };
 
+/** `compactPlaceholder` replaces `placeholder` where that would be clipped, and defaults to "Search". */
 export const SearchField = ({
   value,
   onChangeText,
   placeholder,
+  compactPlaceholder,
   style,
   ...inputProps
 }) => {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.search, isFocused && styles.focusedSearch, style]}>
@@ -80,7 +83,9 @@ export const SearchField = ({
       <ThemedTextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={
+          isCompact ? (compactPlaceholder ?? t('search')) : placeholder
+        }
         value={value}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

@@ -24,7 +24,13 @@ export {
   NavigationHeader,
 } from './NavigationHeader';
 export { NextPageFooter } from './NextPageFooter';
-export { Footnote, Notice, OfflineFootnote, RetryNotice } from './Notice';
+export {
+  Footnote,
+  Notice,
+  OfflineFootnote,
+  OfflineNotice,
+  RetryNotice,
+} from './Notice';
 export { OfflineBanner } from './OfflineBanner';
 export { PickerChip, PickerField } from './Picker';
 export { ProgressBar } from './ProgressBar';
@@ -34,7 +40,12 @@ export { FocusedStatusBar, Screen, useScreenInsets } from './Screen';
 export { ScrollArea } from './ScrollArea';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
-export { Skeleton, SkeletonBlock, SkeletonList } from './Skeleton';
+export {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCard,
+  SkeletonList,
+} from './Skeleton';
 export { Switch, SwitchIndicator } from './Switch';
 export { Text } from './Text';
 export { SearchField, TextField } from './TextField';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing, useIsCompactWidth } from '../../theme';
 import { formatDate, formatMonthDay } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import {
@@ -11,9 +11,6 @@ import {
   StatusChip,
   Text,
 } from '../common';
-
-/** At a font scale of 1. On a narrower phone the amount moves under the text. */
-const MIN_TWO_COLUMN_WIDTH = 350;
 
 const buildRowLabel = (t, donation) =>
   [
@@ -54,8 +51,7 @@ const DonationAmount = ({ donation, style }) => (
 export const DonationListItem = memo(
   ({ donation, isCompact = false, onPress }) => {
     const { t } = useTranslation('donations');
-    const { width, fontScale } = useWindowDimensions();
-    const isStacked = width < MIN_TWO_COLUMN_WIDTH * fontScale;
+    const isStacked = useIsCompactWidth();
 
     return (
       <ListItem

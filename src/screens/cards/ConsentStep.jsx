@@ -12,19 +12,24 @@ import {
   TextLink,
 } from '../../components/common';
 import { useWriteGuard } from '../../hooks/useOffline';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 import { CardFacts } from './CardFacts';
 
 export const ConsentStep = ({ notice, isLoading, onConsent }) => {
   const { t } = useTranslation('cards');
   const navigation = useNavigation();
   const { isWriteDisabled, disabledMessage } = useWriteGuard();
+  const isCompact = useIsCompactHeight();
   const [hasConsent, setHasConsent] = useState(false);
 
   return (
     <>
       {notice && <Notice message={notice} />}
-      <SecureCardIllustration />
+      {!isCompact && (
+        <View style={styles.illustration}>
+          <SecureCardIllustration />
+        </View>
+      )}
       <CardFacts />
       <View style={styles.actions}>
         <Card>
@@ -56,6 +61,7 @@ export const ConsentStep = ({ notice, isLoading, onConsent }) => {
 };
 
 const styles = StyleSheet.create({
+  illustration: { flexGrow: 1, justifyContent: 'center' },
   actions: { gap: spacing.md, marginTop: 'auto' },
   termsLink: {
     alignSelf: 'flex-start',

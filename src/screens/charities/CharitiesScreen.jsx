@@ -32,6 +32,7 @@ const SupportedCharities = ({ charities, isEditing, guardWrite }) => {
     charities,
     activeCharity,
   });
+  const [swipedCharityId, setSwipedCharityId] = useState(null);
   const CharityRow = isEditing ? RemovableCharityRow : SelectableCharityRow;
   return (
     <>
@@ -55,6 +56,8 @@ const SupportedCharities = ({ charities, isEditing, guardWrite }) => {
               key={charity.id}
               charity={charity}
               isActive={charity === activeCharity}
+              isLastSwiped={charity.id === swipedCharityId}
+              onSwipe={() => setSwipedCharityId(charity.id)}
               onSelect={guardWrite(() => selectCharity(charity))}
               onRemove={guardWrite(() => requestRemoval(charity))}
             />

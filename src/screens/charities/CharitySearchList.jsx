@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../../api/pagination';
+import { HeartSearchIllustration } from '../../assets/illustrations';
 import {
   EmptyState,
   ErrorState,
@@ -31,6 +32,7 @@ const SearchPlaceholder = ({ searchQuery }) => {
   }
   return (
     <EmptyState
+      illustration={<HeartSearchIllustration />}
       title={t('search.emptyTitle')}
       message={t('search.emptyMessage')}
     />
@@ -64,6 +66,7 @@ export const CharitySearchList = ({
             value={searchText}
             onChangeText={setSearchText}
             placeholder={t('search.placeholder')}
+            compactPlaceholder={t('search.compactPlaceholder')}
             maxLength={MAX_QUERY_LENGTH}
           />
         </View>

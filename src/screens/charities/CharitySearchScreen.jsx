@@ -6,6 +6,7 @@ import {
   Icon,
   NavigationHeader,
   Notice,
+  OfflineNotice,
   Screen,
   useScreenInsets,
 } from '../../components/common';
@@ -75,9 +76,11 @@ export const CharitySearchScreen = ({ navigation }) => {
       />
     );
 
-  const notice = isWriteDisabled
-    ? disabledMessage
-    : t('limitReached', { maxCount: MAX_CHARITY_COUNT });
+  const notice = isWriteDisabled ? (
+    <OfflineNotice message={disabledMessage} />
+  ) : (
+    <Notice message={t('limitReached', { maxCount: MAX_CHARITY_COUNT })} />
+  );
 
   return (
     <Screen
@@ -85,11 +88,7 @@ export const CharitySearchScreen = ({ navigation }) => {
       isScrollable={false}
     >
       <CharitySearchList
-        header={
-          isDisabled && (
-            <Notice tone="info" icon="information-outline" message={notice} />
-          )
-        }
+        header={isDisabled && notice}
         renderCharity={renderCharity}
         bottomInset={insets.bottom}
       />

@@ -12,9 +12,9 @@ export const RaisedTotalCard = ({ charity }) => {
     <GradientCard ringsCenter={{ bottom: 44, right: 52 }} style={styles.card}>
       <View style={styles.names}>
         <Text variant="captionStrong" color="onGradient">
-          {t('newDonationsGoTo')}
+          {t(charity.active ? 'newDonationsGoTo' : 'closedCharity')}
         </Text>
-        <Text variant="title" color="onGradient">
+        <Text variant="title" color="onGradient" numberOfLines={2}>
           {charity.name}
         </Text>
       </View>

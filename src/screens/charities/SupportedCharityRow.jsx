@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -24,10 +25,11 @@ const SupportedCharityItem = ({ charity, isActive, ...listItemProps }) => {
         t('raised', { amount: formatMoney(charity.raisedCents) })
       }
       titleAccessory={
-        <>
-          {isActive && <Badge label={t('active')} tone="accent" />}
-          {!charity.active && <Badge label={t('closed')} tone="danger" />}
-        </>
+        charity.active ? (
+          isActive && <Badge label={t('active')} />
+        ) : (
+          <Badge label={t('closed')} tone="danger" />
+        )
       }
       {...listItemProps}
     />
@@ -54,9 +56,12 @@ export const RemovableCharityRow = ({ charity, isActive, onRemove }) => {
   );
 };
 
+/** A row closes when another is swiped (`isLastSwiped` turns false) or the screen loses focus. */
 export const SelectableCharityRow = ({
   charity,
   isActive,
+  isLastSwiped,
+  onSwipe,
   onSelect,
   onRemove,
 }) => {
@@ -64,7 +69,19 @@ export const SelectableCharityRow = ({
   const styles = useStyles();
   const swipeableRef = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  const isFocused = useIsFocused();
+  const shouldClose = isSwiped && !(isLastSwiped && isFocused);
 
+  useEffect(() => {
+    if (shouldClose) {
+      swipeableRef.current.close();
+    }
+  }, [shouldClose]);
+
+  const startSwipe = () => {
+    setIsSwiped(true);
+    onSwipe();
+  };
   const closeAndRemove = () => {
     swipeableRef.current.close();
     onRemove();
@@ -93,7 +110,7 @@ export const SelectableCharityRow = ({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderRemoveAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={isSwiped ? styles.swipedRow : styles.row}
     >

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HeartSearchIllustration } from '../../assets/illustrations';
 import {
   Button,
   EmptyState,
@@ -35,6 +36,7 @@ export const ClaimsScreen = ({ navigation }) => {
       )}
       {query.data?.length === 0 && (
         <EmptyState
+          illustration={<HeartSearchIllustration />}
           title={t('list.emptyTitle')}
           message={t('list.emptyMessage')}
           action={{

@@ -7,13 +7,12 @@ import {
   ListItem,
   NavigationHeader,
   Screen,
-  Skeleton,
-  SkeletonBlock,
+  SkeletonCard,
   Text,
 } from '../../components/common';
 import { useCardHistory } from '../../hooks/useCards';
 import { useClaims } from '../../hooks/useClaims';
-import { radii, useReducedMotion } from '../../theme';
+import { useReducedMotion } from '../../theme';
 import { PurchaseChecker } from './PurchaseChecker';
 
 export const MissingDonationScreen = ({ navigation }) => {
@@ -43,11 +42,7 @@ export const MissingDonationScreen = ({ navigation }) => {
       ) : (
         <Text color="onSurfaceVariant">{t('check.introduction')}</Text>
       )}
-      {cardsQuery.isPending && (
-        <Skeleton>
-          <SkeletonBlock height={350} radius={radii.card} />
-        </Skeleton>
-      )}
+      {cardsQuery.isPending && <SkeletonCard lineCount={8} />}
       {cardsQuery.data && (
         <PurchaseChecker
           cards={cardsQuery.data}

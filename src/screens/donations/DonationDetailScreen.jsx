@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HeartSearchIllustration } from '../../assets/illustrations';
 import {
   CategoryIcon,
   EmptyState,
   ErrorState,
   Footnote,
+  GradientView,
   ListGroup,
   ListItem,
   NavigationHeader,
-  RetryNotice,
   OfflineBanner,
+  RetryNotice,
   Screen,
   Section,
-  Skeleton,
   SkeletonBlock,
+  SkeletonCard,
 } from '../../components/common';
 import { useCachedDonation, useDonation } from '../../hooks/useDonations';
 import { useSavedData } from '../../hooks/useOffline';
@@ -22,8 +24,6 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { radii, spacing } from '../../theme';
 import { DonationReceipt } from './DonationReceipt';
 import { StatusTimeline } from './StatusTimeline';
-
-const TIMELINE_HEIGHT = 200;
 
 /** A list row replaces a detail that is missing, or that predates a refund or status change. */
 const selectNewestSource = (detailQuery, cachedRow) => {
@@ -35,6 +35,24 @@ const selectNewestSource = (detailQuery, cachedRow) => {
   return isRowNewer ? cachedRow : detailQuery;
 };
 
+const DetailSkeleton = () => (
+  <SkeletonCard
+    lineCount={4}
+    header={
+      <GradientView gradient="chart" style={styles.skeletonHeader}>
+        <SkeletonBlock isOnGradient width="55%" height={16} />
+        <SkeletonBlock
+          isOnGradient
+          width={132}
+          height={44}
+          radius={radii.input}
+        />
+        <SkeletonBlock isOnGradient width="45%" height={16} />
+      </GradientView>
+    }
+  />
+);
+
 const DetailPlaceholder = ({ query }) => {
   const { t } = useTranslation('donations');
   const navigation = useNavigation();
@@ -42,6 +60,7 @@ const DetailPlaceholder = ({ query }) => {
   if (query.error?.status === 404) {
     return (
       <EmptyState
+        illustration={<HeartSearchIllustration />}
         title={t('detail.notFoundTitle')}
         message={t('detail.notFoundMessage')}
         action={{
@@ -54,10 +73,7 @@ const DetailPlaceholder = ({ query }) => {
   return query.isLoadingError ? (
     <ErrorState title={t('detail.errorTitle')} onRetry={query.refetch} />
   ) : (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={350} radius={radii.card} />
-      <SkeletonBlock height={TIMELINE_HEIGHT} radius={radii.card} />
-    </Skeleton>
+    <DetailSkeleton />
   );
 };
 
@@ -71,9 +87,7 @@ const TimelinePlaceholder = ({ query }) => {
       onRetry={query.refetch}
     />
   ) : (
-    <Skeleton>
-      <SkeletonBlock height={TIMELINE_HEIGHT} radius={radii.card} />
-    </Skeleton>
+    <SkeletonCard lineCount={4} />
   );
 };
 
@@ -124,4 +138,6 @@ export const DonationDetailScreen = ({ navigation, route }) => {
   );
 };
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.xl } });
+const styles = StyleSheet.create({
+  skeletonHeader: { gap: spacing.xxl, padding: spacing.lg },
+});

@@ -11,8 +11,12 @@ import {
   PromptCard,
   SkeletonList,
 } from '../../components/common';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 import { formatMoney } from '../../utils/numbers';
+
+/** A list footer cannot grow, so a minimum height centers its content on a tall screen. */
+const usePlaceholderStyle = () =>
+  useIsCompactHeight() ? undefined : styles.placeholder;
 
 const EarlierYearLink = ({
   total: { year, totalCents, donationCount },
@@ -38,6 +42,7 @@ const EarlierYearLink = ({
 const ListEnd = ({ summary, year, onSelectYear }) => {
   const { t } = useTranslation('donations');
   const navigation = useNavigation();
+  const placeholderStyle = usePlaceholderStyle();
   const merchantsAction = {
     label: t('list.findMerchants'),
     onPress: () => navigation.navigate('Merchants'),
@@ -54,7 +59,7 @@ const ListEnd = ({ summary, year, onSelectYear }) => {
           label: t('list.howItWorks'),
           onPress: () => navigation.navigate('HowItWorks'),
         }}
-        style={styles.placeholder}
+        style={placeholderStyle}
       />
     );
   }
@@ -84,6 +89,7 @@ export const DonationsFooter = ({
   ...listEndProps
 }) => {
   const { t } = useTranslation('donations');
+  const placeholderStyle = usePlaceholderStyle();
 
   if (listQuery.isLoadingError) {
     return (
@@ -91,7 +97,7 @@ export const DonationsFooter = ({
         title={t('list.errorTitle')}
         message={t('list.errorMessage')}
         onRetry={onRetry}
-        style={styles.placeholder}
+        style={placeholderStyle}
       />
     );
   }

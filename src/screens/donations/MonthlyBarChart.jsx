@@ -28,6 +28,10 @@ const getTooltipAlignment = (index, barCount) => {
   return index === barCount - 1 ? 'flex-end' : 'center';
 };
 
+/** A tooltip is wider than its column, so it also clears the adjacent bars. */
+const getTooltipBottom = (index, heights) =>
+  Math.max(...heights.slice(Math.max(index - 1, 0), index + 2));
+
 const Tooltip = ({ label, bottom, alignment }) => {
   const styles = useStyles();
   return (
@@ -43,7 +47,7 @@ const Tooltip = ({ label, bottom, alignment }) => {
   );
 };
 
-const ChartColumn = ({ bar, height, isSelected, tooltipAlignment }) => {
+const ChartColumn = ({ bar, height, isSelected, tooltipProps }) => {
   const styles = useStyles();
   const { t } = useTranslation('donations');
   const translateY = useTimingValue(MAX_BAR_HEIGHT - height, {
@@ -74,13 +78,7 @@ const ChartColumn = ({ bar, height, isSelected, tooltipAlignment }) => {
             ]}
           />
         </View>
-        {isSelected && (
-          <Tooltip
-            label={amount}
-            bottom={height}
-            alignment={tooltipAlignment}
-          />
-        )}
+        {isSelected && <Tooltip label={amount} {...tooltipProps} />}
       </View>
       <Text
         variant="labelSmallStrong"
@@ -104,6 +102,7 @@ export const MonthlyBarChart = ({ bars, initialMonth }) => {
   const [width, setWidth] = useState(0);
   const [selectedMonth = initialMonth, setSelectedMonth] = useState();
   const maxCents = Math.max(1, ...bars.map(bar => bar.totalCents));
+  const heights = bars.map(bar => getBarHeight(bar.totalCents, maxCents));
 
   const selectTouchedBar = ({ nativeEvent }) => {
     const bar = bars[Math.floor((nativeEvent.locationX / width) * bars.length)];
@@ -118,9 +117,12 @@ export const MonthlyBarChart = ({ bars, initialMonth }) => {
         <ChartColumn
           key={bar.month}
           bar={bar}
-          height={getBarHeight(bar.totalCents, maxCents)}
+          height={heights[index]}
           isSelected={bar.month === selectedMonth}
-          tooltipAlignment={getTooltipAlignment(index, bars.length)}
+          tooltipProps={{
+            bottom: getTooltipBottom(index, heights),
+            alignment: getTooltipAlignment(index, bars.length),
+          }}
         />
       ))}
       <View
@@ -139,7 +141,7 @@ export const MonthlyBarChart = ({ bars, initialMonth }) => {
 const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   chart: {
     flexDirection: 'row',
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
     marginHorizontal: -spacing.xs,
   },
   column: { flex: 1, gap: spacing.xs },

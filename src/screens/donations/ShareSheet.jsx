@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   BottomSheet,
   Button,
@@ -13,6 +14,7 @@ import {
   useShareText,
 } from '../../hooks/useDonationSharing';
 import { useIsOffline } from '../../hooks/useOffline';
+import { spacing } from '../../theme';
 import { formatMoney } from '../../utils/numbers';
 
 const ShareOptions = ({ filter, charityName, totalCents }) => {
@@ -46,19 +48,21 @@ const ShareOptions = ({ filter, charityName, totalCents }) => {
       {latestMutation.isError && (
         <Notice tone="danger" message={t('share.error')} />
       )}
-      <Button
-        icon="share-variant"
-        label={t('share.shareTotal')}
-        onPress={() => shareMutation.mutate(message)}
-      />
-      <Button
-        variant="secondary"
-        icon="file-delimited-outline"
-        label={t('share.exportCsv')}
-        disabled={isOffline}
-        isLoading={exportMutation.isPending}
-        onPress={() => exportMutation.mutate(filter)}
-      />
+      <View style={styles.actions}>
+        <Button
+          icon="share-variant"
+          label={t('share.shareTotal')}
+          onPress={() => shareMutation.mutate(message)}
+        />
+        <Button
+          variant="secondary"
+          icon="file-delimited-outline"
+          label={t('share.exportCsv')}
+          disabled={isOffline}
+          isLoading={exportMutation.isPending}
+          onPress={() => exportMutation.mutate(filter)}
+        />
+      </View>
       {isOffline ? (
         <OfflineFootnote message={t('share.exportOffline')} />
       ) : (
@@ -81,3 +85,5 @@ export const ShareSheet = ({ isVisible, onClose, ...optionProps }) => {
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm } });

@@ -24,6 +24,9 @@ export const SummaryCard = ({ summary, year }) => {
   const styles = useStyles();
   const { t } = useTranslation('donations');
   const bars = buildChartBars(summary, year, new Date());
+  // The tooltip of a sole month would repeat the total above it.
+  const initialMonth =
+    summary.months.length > 1 ? summary.months[0].month : undefined;
   const statusTotals = {
     pending: summary.pendingCents,
     confirmed: summary.confirmedCents,
@@ -62,7 +65,7 @@ export const SummaryCard = ({ summary, year }) => {
           )}
           {!year && <LegendEntry label={t('summary.lastTwelveMonths')} />}
         </View>
-        <MonthlyBarChart bars={bars} initialMonth={summary.months[0]?.month} />
+        <MonthlyBarChart bars={bars} initialMonth={initialMonth} />
       </GradientView>
       <MetricGroup
         metrics={Object.entries(statusTotals).map(([status, cents]) => ({

@@ -27,6 +27,7 @@ export const GreetingRow = ({ displayName, isNewSupporter, now }) => {
         variant="heading"
         color="onGradient"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
         style={styles.greeting}
       >
         {displayName

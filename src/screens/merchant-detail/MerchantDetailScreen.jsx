@@ -29,7 +29,7 @@ const HeaderSkeleton = () => (
   </>
 );
 
-export const MerchantDetailScreen = ({ route }) => {
+export const MerchantDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation('merchants');
   const { merchant, detailQuery } = useMerchant(route.params.merchantId);
 
@@ -52,7 +52,13 @@ export const MerchantDetailScreen = ({ route }) => {
   return (
     <Screen header={<NavigationHeader title={t('detail.title')} />}>
       {detailQuery.error.status === 404 ? (
-        <EmptyState title={t('detail.notFound')} />
+        <EmptyState
+          title={t('detail.notFound')}
+          action={{
+            label: t('events.findMerchants'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Merchants' }),
+          }}
+        />
       ) : (
         <ErrorState
           title={t('detail.loadFailed')}

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import {
   Footnote,
   GradientScreen,
-  Notice,
-  RetryNotice,
   OfflineBanner,
+  OfflineNotice,
   PromptCard,
+  RetryNotice,
   SkeletonList,
   TextLink,
 } from '../../components/common';
 import { useActiveCharity } from '../../hooks/useCharities';
 import { useFollow } from '../../hooks/useFollow';
 import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
+import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
 import { ContributionSection } from './ContributionSection';
@@ -52,10 +53,12 @@ const DetailSections = ({ detailQuery }) => {
 export const MerchantDetails = ({ merchant, detailQuery }) => {
   const { t } = useTranslation('merchants');
   const charityName = useActiveCharity().data?.name;
+  const { data: profile } = useProfile();
   const { isFollowed, toggleFollow } = useFollow(merchant);
   const { isShowingSavedData, savedAt } = useSavedData(detailQuery);
   const refreshProps = usePullToRefresh(detailQuery);
   const { isWriteDisabled, disabledMessage } = useWriteGuard(detailQuery);
+  const isShowingListRow = detailQuery.isLoadingError;
 
   return (
     <GradientScreen
@@ -67,7 +70,11 @@ export const MerchantDetails = ({ merchant, detailQuery }) => {
           onToggleFollow={toggleFollow}
         />
       }
-      banner={isShowingSavedData && <OfflineBanner updatedAt={savedAt} />}
+      banner={
+        (isShowingSavedData || isShowingListRow) && (
+          <OfflineBanner updatedAt={savedAt} />
+        )
+      }
       {...refreshProps}
     >
       {merchant.status === 'paused' ? (
@@ -80,17 +87,14 @@ export const MerchantDetails = ({ merchant, detailQuery }) => {
       ) : (
         <RateCard merchant={merchant} charityName={charityName} />
       )}
-      {isWriteDisabled && (
-        <Notice
-          tone="neutral"
-          icon="cloud-off-outline"
-          message={disabledMessage}
-        />
-      )}
+      {isWriteDisabled && <OfflineNotice message={disabledMessage} />}
       <DetailSections detailQuery={detailQuery} />
       <View style={styles.followNote}>
         <Footnote icon="email-outline" style={styles.footnote}>
-          {t(isFollowed ? 'detail.followingNote' : 'detail.followNote')}
+          {t(isFollowed ? 'detail.followingNote' : 'detail.followNote', {
+            context:
+              profile?.isEmailVerified === false ? 'unverified' : undefined,
+          })}
         </Footnote>
         {isFollowed && (
           <TextLink

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import {
   BottomSheet,
   Card,
@@ -12,6 +11,7 @@ import {
 import { useMerchants } from '../../hooks/useMerchants';
 import { useSavedData } from '../../hooks/useOffline';
 import { useOrigin } from '../../hooks/useOrigin';
+import { useIsCompactWidth } from '../../theme';
 import { describeEmptyResult } from './emptyResult';
 import { MerchantFilters } from './MerchantFilters';
 import { MerchantResults } from './MerchantResults';
@@ -20,12 +20,11 @@ import { ResultsBar } from './ResultsBar';
 import { useMerchantFilters } from './useMerchantFilters';
 
 const VIEW_MODE_ICONS = { list: 'format-list-bulleted', map: 'map-outline' };
-// On a narrower phone the icons would push the control under the title.
-const MIN_WIDTH_FOR_ICONS = 350;
 
 const ViewModeControl = props => {
   const { t } = useTranslation('merchants');
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  // The icons would push the control under the title.
+  const hasIcons = !useIsCompactWidth();
   const options = Object.entries(VIEW_MODE_ICONS).map(([value, icon]) => ({
     value,
     label: t(`view.${value}`),

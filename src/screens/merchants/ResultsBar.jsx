@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Switch, Text, Touchable } from '../../components/common';
-import { spacing, useHasLargeText } from '../../theme';
+import { spacing, useIsCompactWidth } from '../../theme';
 import { formatDistance } from '../../utils/numbers';
 
 /** The origin shown is that of `result`, so it is also true of saved data. */
@@ -14,30 +14,27 @@ export const ResultsBar = ({
   onChangeOrigin,
 }) => {
   const { t } = useTranslation('merchants');
-  const isStacked = useHasLargeText();
+  const context = useIsCompactWidth() ? 'compact' : undefined;
   const origin = result?.origin;
   const originText = origin
     ? t(`origin.${origin.type}`, {
+        context,
         postalCode: origin.postalCode,
         city: origin.city,
       })
-    : t(isLocating ? 'origin.locating' : 'origin.change');
+    : t(isLocating ? 'origin.locating' : 'origin.change', { context });
 
   return (
     <View style={styles.bar}>
       <Touchable
         accessibilityHint={t('origin.change')}
         onPress={onChangeOrigin}
-        style={[styles.summary, isStacked && styles.stackedSummary]}
+        style={styles.summary}
       >
         {result && (
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            aria-live="polite"
-            numberOfLines={1}
-          >
+          <Text variant="caption" color="onSurfaceVariant" aria-live="polite">
             {t(`results.${viewMode}`, {
+              context,
               count: result.totalCount,
               radius: formatDistance(inputs.radiusKm),
             })}
@@ -71,13 +68,11 @@ export const ResultsBar = ({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  summary: { flex: 1, justifyContent: 'center' },
-  stackedSummary: { minWidth: '100%' },
+  summary: { flex: 1, minWidth: '46%', justifyContent: 'center' },
   origin: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxxs },
   originText: { flexShrink: 1 },
 });

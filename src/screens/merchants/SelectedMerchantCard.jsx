@@ -2,13 +2,20 @@ import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Divider, Text } from '../../components/common';
 import { MerchantSummary } from '../../components/merchants/MerchantSummary';
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, useIsCompactHeight } from '../../theme';
 import { formatMoney } from '../../utils/numbers';
+import { MerchantListItem } from './MerchantListItem';
 
 export const SelectedMerchantCard = ({ merchant, onOpen }) => {
   const { t } = useTranslation('merchants');
   const styles = useStyles();
   const { purchaseCents, todayDonationCents } = merchant.example;
+  const isCompact = useIsCompactHeight();
+
+  // The full card would cover most of a short map.
+  if (isCompact) {
+    return <MerchantListItem merchant={merchant} onOpen={onOpen} />;
+  }
   return (
     <Card style={styles.card}>
       <MerchantSummary merchant={merchant} />
