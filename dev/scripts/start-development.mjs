@@ -16,17 +16,21 @@ if (!existsSync(new URL('../../server/node_modules', import.meta.url))) {
 const { DATABASE_URL } = await import('../../server/dev/environment.js');
 const { createDatabaseIfMissing } =
   await import('../../server/dev/databases.js');
-const { LOOPBACK_ADDRESS, PREVIEW_PORT } =
-  await import('../preview/addresses.mjs');
+const { PREVIEW_URL } = await import('../preview/addresses.mjs');
 
 await createDatabaseIfMissing(DATABASE_URL).catch(error =>
   exitWithMessage(error.message),
 );
 
 console.log('Starting Nearkind. The first run also creates the demo data.');
-const { commands, result } = concurrently(
+const { result } = concurrently(
   [
-    { name: 'server', command: 'node dev/server.js', cwd: 'server' },
+    {
+      name: 'server',
+      command: 'node dev/server.js',
+      cwd: 'server',
+      env: { PREVIEW_URL },
+    },
     { name: 'metro', command: 'react-native start --no-interactive' },
     {
       name: 'preview',
@@ -39,16 +43,6 @@ const { commands, result } = concurrently(
     prefixColors: 'auto',
   },
 );
-
-// The demo login is the last line that the server prints once it listens.
-const [serverCommand, , previewCommand] = commands;
-serverCommand.stdout.subscribe(output => {
-  if (output.includes('Demo login')) {
-    previewCommand.stdout.next(
-      `App         http://${LOOPBACK_ADDRESS}:${PREVIEW_PORT}\n`,
-    );
-  }
-});
 
 await result.catch(() => {
   process.exitCode = 1;
