@@ -9,6 +9,9 @@ const UNTRANSPILED_PACKAGES = [
   'kdbush',
 ];
 
+// A zone west of UTC exposes a calendar date that was parsed as an instant.
+process.env.TZ = 'America/New_York';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
@@ -17,8 +20,8 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],
-  // Timers then advance only inside Testing Library's waits, and none outlives its test.
-  fakeTimers: { enableGlobally: true },
+  // Fake timers advance only inside Testing Library's waits, so no result depends on CPU speed or the date.
+  fakeTimers: { enableGlobally: true, now: Date.parse('2026-11-19T17:00:00Z') },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',

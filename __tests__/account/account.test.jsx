@@ -100,6 +100,16 @@ test('deletes the account and signs out after typing DELETE', async () => {
   expect(server.listRequests('DELETE /me')).toHaveLength(1);
 });
 
+test('does not revoke the session of a deleted account', async () => {
+  const { server } = await renderAccount();
+  await typeDeletionConfirmation('DELETE');
+
+  await userEvent.press(getDeletionButton());
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(server.listRequests('DELETE /auth/session')).toEqual([]);
+});
+
 test('shows a failed deletion in the sheet', async () => {
   const { server } = await renderAccount();
   server.overrideRoute('DELETE /me', () => [

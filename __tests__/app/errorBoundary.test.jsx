@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createInMemoryServer, routes } from '../../dev/in-memory-server';
+import { createInMemoryServer } from '../../dev/in-memory-server';
 import { pressButton } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
 
@@ -10,7 +10,7 @@ test('recovers from a render error on retry', async () => {
   server.overrideRoute('GET /charities', () => [200, { items: [null] }]);
   await renderApp({ server, path: 'charities' });
   await screen.findByText('Something went wrong');
-  server.overrideRoute('GET /charities', routes['GET /charities']);
+  server.restoreRoute('GET /charities');
 
   await pressButton('Try again');
 

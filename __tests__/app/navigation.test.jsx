@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createInMemoryServer } from '../../dev/in-memory-server';
+import { pressButton } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
 import { signIn, signOut } from '../helpers/session';
 
@@ -29,4 +31,32 @@ test('opens Home, not the launch link, after the next sign-in', async () => {
   await signIn();
 
   expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test.each([
+  ['Welcome', { isSignedIn: false }],
+  ['Home', {}],
+  ['a deep link', { path: 'cards' }],
+])('hides the splash screen at launch on %s', async (_, options) => {
+  const hideSplashScreen = jest.fn();
+
+  await renderApp({ ...options, platform: { hideSplashScreen } });
+
+  await waitFor(() => expect(hideSplashScreen).toHaveBeenCalled());
+});
+
+test('a link from a stacked screen to a tab mounts no second tab bar', async () => {
+  await renderApp({
+    server: createInMemoryServer({ notifications: [] }),
+    path: 'notifications',
+  });
+
+  await pressButton('Find merchants');
+
+  expect(
+    screen.getAllByRole('tab', {
+      name: 'Merchants',
+      includeHiddenElements: true,
+    }),
+  ).toHaveLength(1);
 });

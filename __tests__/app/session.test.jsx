@@ -1,24 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createInMemoryServer, routes } from '../../dev/in-memory-server';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildProfile } from '../../dev/in-memory-server/profile';
 import { goOffline, renderApp } from '../helpers/renderApp';
-import { openTab, readStorage, signIn, signOut } from '../helpers/session';
+import { openTab, signIn, signOut } from '../helpers/session';
+import { flushCacheWrites, readStorage } from '../helpers/storage';
 
 const UNAUTHORIZED = [401, { code: 'unauthorized', message: 'Sign in again' }];
 
-/** Holds every response of `route` until the returned function is called with one. */
-const deferRoute = (server, route) => {
-  let sendResponse;
-  const response = new Promise(resolve => {
-    sendResponse = resolve;
-  });
-  server.overrideRoute(route, () => response);
-  return sendResponse;
-};
-
 const switchToSecondAccount = async server => {
   await signOut();
-  server.overrideRoute('GET /donations', routes['GET /donations']);
+  server.restoreRoute('GET /donations');
   Object.assign(server.state, {
     token: 'second-token',
     profile: buildProfile({
@@ -31,8 +22,6 @@ const switchToSecondAccount = async server => {
   await signIn();
   await openTab('Donations');
 };
-
-const flushCacheWrites = () => act(() => jest.advanceTimersByTimeAsync(3000));
 
 test('a 401 signs the supporter out', async () => {
   const server = createInMemoryServer();
@@ -89,13 +78,22 @@ test('signing out cancels scheduled notifications', async () => {
   );
 });
 
+test('signing out deletes exported files', async () => {
+  const { platform } = await renderApp();
+  await platform.share.shareCsv({ baseName: 'donations', bytes: [] });
+
+  await signOut();
+
+  expect(platform.share.sharedItems).toEqual([]);
+});
+
 test('donations that load after sign-out reach neither the next account’s screen nor storage', async () => {
   const server = createInMemoryServer();
   const lateDonation = {
     ...server.state.donations[0],
     merchantName: 'First Account Bakery',
   };
-  const sendResponse = deferRoute(server, 'GET /donations');
+  const sendResponse = server.deferRoute('GET /donations');
   await renderApp({ server, path: 'donations' });
   await waitFor(() =>
     expect(server.listRequests('GET /donations')).not.toEqual([]),
@@ -114,7 +112,7 @@ test('donations that load after sign-out reach neither the next account’s scre
 
 test('a late 401 for the previous account does not sign the next one out', async () => {
   const server = createInMemoryServer();
-  const sendResponse = deferRoute(server, 'GET /donations');
+  const sendResponse = server.deferRoute('GET /donations');
   const { platform } = await renderApp({ server, path: 'donations' });
   await switchToSecondAccount(server);
 

@@ -5,7 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { createFakePushService } from '../../dev/fakes/push';
-import { createInMemoryServer, routes } from '../../dev/in-memory-server';
+import { createInMemoryServer } from '../../dev/in-memory-server';
 import {
   buildCard,
   DUPLICATE_PAYMENT_METHOD_ID,
@@ -98,7 +98,7 @@ test('retries the same payment method after a timeout', async () => {
   server.timeOutRoute('POST /cards');
   await submitProviderForm('pm_new');
   await screen.findByText('We couldn’t finish linking your card');
-  server.overrideRoute('POST /cards', routes['POST /cards']);
+  server.restoreRoute('POST /cards');
 
   await pressButton('Try again');
 

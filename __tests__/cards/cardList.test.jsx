@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createInMemoryServer, routes } from '../../dev/in-memory-server';
+import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildCard } from '../../dev/in-memory-server/cards';
 import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
@@ -67,6 +67,18 @@ test('shows a failed removal in the confirmation sheet', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Card not found');
 });
 
+test('shows a removal that fails after an attempt to close the sheet', async () => {
+  const { server } = await renderCards([buildCard()]);
+  const sendResponse = server.deferRoute('DELETE /cards/{id}');
+  await pressButton(/^Remove Visa/);
+  await pressButton('Remove card');
+  await pressButton('Close');
+
+  sendResponse([503, { code: 'service_unavailable', message: 'Try later' }]);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Try later');
+});
+
 test('offers an update in place of Add Card with five active cards', async () => {
   await renderCards(['1', '2', '3', '4', '5'].map(id => buildCard({ id })));
 
@@ -101,7 +113,7 @@ test('loads the cards on retry after a timeout', async () => {
   server.timeOutRoute('GET /cards');
   await renderApp({ server, path: 'cards' });
   await screen.findByText('We couldn’t load your cards');
-  server.overrideRoute('GET /cards', routes['GET /cards']);
+  server.restoreRoute('GET /cards');
 
   await pressButton('Try again');
 

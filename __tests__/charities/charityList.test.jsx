@@ -3,6 +3,7 @@ import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildSupportedCharity } from '../../dev/in-memory-server/charities';
 import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
+import { flushCacheWrites } from '../helpers/storage';
 
 const ACTIVE_CHARITY = { id: '1', name: 'Harbor Pantry' };
 const OTHER_CHARITY = { id: '2', name: 'Tern Rescue' };
@@ -43,6 +44,17 @@ test('makes the selected charity active', async () => {
   expect(screen.getByRole('radio', { name: /Tern Rescue/ })).toBeChecked();
 });
 
+test('keeps the new active charity when the refetch times out', async () => {
+  const server = await renderCharities();
+  server.timeOutRoute('GET /charities');
+
+  selectOtherCharity();
+
+  await screen.findByText('New donations now go to Tern Rescue');
+  await flushCacheWrites();
+  expect(screen.getByRole('radio', { name: /Tern Rescue/ })).toBeChecked();
+});
+
 test('moves the radio back when the server refuses the change', async () => {
   const server = await renderCharities();
   server.overrideRoute('PATCH /me', () => [
@@ -78,6 +90,16 @@ test('asks for another charity when the active one has closed', async () => {
 
 test('removes a charity after confirmation', async () => {
   await renderCharities();
+
+  await requestRemoval('Tern Rescue');
+  await pressButton('Remove charity');
+
+  expect(await screen.findByText('1 of 10')).toBeVisible();
+});
+
+test('omits a removed charity when the refetch times out', async () => {
+  const server = await renderCharities();
+  server.timeOutRoute('GET /charities');
 
   await requestRemoval('Tern Rescue');
   await pressButton('Remove charity');

@@ -31,6 +31,16 @@ test('adds a pressed result and opens the list', async () => {
   expect(await screen.findByText('3 of 10')).toBeVisible();
 });
 
+test('lists an added charity when the refetch times out', async () => {
+  const { server } = await renderApp({ path });
+  await screen.findByText('Brightpage Readers');
+  server.timeOutRoute('GET /charities');
+
+  await pressButton(/Brightpage Readers/);
+
+  expect(await screen.findByText('3 of 10')).toBeVisible();
+});
+
 test('shows the second name that tells chapters apart', async () => {
   const server = createInMemoryServer({
     charityDirectory: [

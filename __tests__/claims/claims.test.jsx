@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
-import { buildClaim } from '../../dev/in-memory-server/donationFixtures';
+import { buildClaim } from '../../dev/in-memory-server/claims';
 import { pressButton } from '../helpers/pressButton';
 import { showCheckResult } from '../helpers/purchaseCheck';
 import { renderApp } from '../helpers/renderApp';

@@ -1,6 +1,4 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { format } from 'date-fns/format';
-import { startOfYesterday } from 'date-fns/startOfYesterday';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildCard } from '../../dev/in-memory-server/cards';
 import { pressButton } from '../helpers/pressButton';
@@ -23,7 +21,7 @@ test('sends the merchant, the picked date, the cents and the only card', async (
 
   expect(await submitPurchase(server)).toEqual({
     merchantId: '1',
-    purchaseDate: format(startOfYesterday(), 'yyyy-MM-dd'),
+    purchaseDate: '2026-11-18',
     amountCents: 7510,
     cardId: '1',
   });

@@ -17,6 +17,7 @@ import {
   TextField,
 } from '../../src/components/common';
 import '../../src/i18n';
+import { pressButton } from '../helpers/pressButton';
 
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 const YEAR_OPTIONS = [
@@ -37,7 +38,7 @@ test('Button ignores a press while loading', async () => {
   const onPress = jest.fn();
   await renderComponent(<Button label="Save" isLoading onPress={onPress} />);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(onPress).not.toHaveBeenCalled();
 });

@@ -4,12 +4,9 @@ import {
   buildDonation,
   buildDonationSummary,
 } from '../../dev/in-memory-server/donationFixtures';
-import { routes } from '../../dev/in-memory-server/donations';
 import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
 import { selectOption } from '../helpers/selectOption';
-
-const YEAR = new Date().getFullYear();
 
 const renderDonations = server => renderApp({ server, path: 'donations' });
 
@@ -42,7 +39,7 @@ test("labels a chart column with its month's total", async () => {
   await renderDonations();
 
   expect(
-    await screen.findByLabelText(`January ${YEAR}: $13.35 from 3 donations`),
+    await screen.findByLabelText('January 2026: $13.35 from 3 donations'),
   ).toBeOnTheScreen();
 });
 
@@ -53,7 +50,7 @@ test('labels a refunded row with its net amount and its refund', async () => {
 
   expect(
     await screen.findByLabelText(
-      `Tidemere Market, $0.90 for Alder Bay Food Bank, Pending. $40.00 spent on Jan 1, ${YEAR}. $10.00 refunded`,
+      'Tidemere Market, $0.90 for Alder Bay Food Bank, Pending. $40.00 spent on Jan 1, 2026. $10.00 refunded',
     ),
   ).toBeOnTheScreen();
 });
@@ -74,13 +71,13 @@ test('filters the rows by charity', async () => {
 
 test("leads from a year without donations to the previous year's", async () => {
   const server = createInMemoryServer({
-    donations: [buildDonation({ localDate: `${YEAR - 1}-12-31` })],
+    donations: [buildDonation({ localDate: '2025-12-31' })],
     donationSummary: buildDonationSummary({
-      years: [{ year: YEAR - 1, totalCents: 120, donationCount: 1 }],
+      years: [{ year: 2025, totalCents: 120, donationCount: 1 }],
     }),
   });
   await renderDonations(server);
-  await screen.findByText(`No donations in ${YEAR}`);
+  await screen.findByText('No donations in 2026');
 
   await pressButton(/You raised \$1\.20 from 1 donation/);
 
@@ -107,7 +104,7 @@ test('loads the rows on a retry after an error', async () => {
   server.timeOutRoute('GET /donations');
   await renderDonations(server);
   await screen.findByText('We couldn’t load your donations');
-  server.overrideRoute('GET /donations', routes['GET /donations']);
+  server.restoreRoute('GET /donations');
 
   await pressButton('Try again');
 
@@ -158,9 +155,7 @@ test('moves the total into the header after a scroll', async () => {
 
   scrollList(300);
 
-  expect(
-    screen.getByText(`$101.77 · ${YEAR} · All charities`),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('$101.77 · 2026 · All charities')).toBeOnTheScreen();
 });
 
 test('loads the next page at the end of the first', async () => {

@@ -4,8 +4,6 @@ import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
 import { selectOption } from '../helpers/selectOption';
 
-const YEAR = new Date().getFullYear();
-
 const renderDonations = async () => {
   const share = createFakeShare();
   const { server } = await renderApp({
@@ -26,7 +24,8 @@ test("shares the year's total with the selected charity's name", async () => {
   await waitFor(() =>
     expect(share.sharedItems).toEqual([
       {
-        message: `I raised $101.77 for Mossy Paws Rescue in ${YEAR}, just by shopping locally with Nearkind.`,
+        message:
+          'I raised $101.77 for Mossy Paws Rescue in 2026, just by shopping locally with Nearkind.',
       },
     ]),
   );

@@ -1,8 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
+import { buildCard } from '../../dev/in-memory-server/cards';
 import { buildProfile } from '../../dev/in-memory-server/profile';
+import { reopenApp } from '../helpers/appState';
 import { pressButton } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
+import { flushCacheWrites, waitUntilStored } from '../helpers/storage';
 
 const renderOnboarding = () =>
   renderApp({
@@ -47,6 +50,17 @@ test('replaces the charity when the supporter goes back and chooses another', as
   });
 });
 
+test('continues from step 2 when a refetch finds a linked card', async () => {
+  const { server } = await renderOnboarding();
+  await chooseCharity(/Mossy Paws/);
+  server.state.cards = [buildCard()];
+  await reopenApp();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Step 3 of 3')).toBeVisible();
+});
+
 test('saves the postal code and opens Home', async () => {
   const { server } = await renderLocationStep();
 
@@ -76,4 +90,16 @@ test('confirms that location is allowed', async () => {
   await pressButton('Allow location');
 
   expect(await screen.findByText(/^Location is on/)).toBeVisible();
+});
+
+test('does not start from a saved profile when a charity has since been chosen', async () => {
+  const { server } = await renderOnboarding();
+  await waitUntilStored('maya@example.com');
+  screen.unmount();
+  server.state.profile.activeCharityId = '1';
+
+  await renderApp({ server });
+  await flushCacheWrites();
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });

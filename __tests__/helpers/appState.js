@@ -1,19 +1,25 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-/** Makes AppState's mock keep its listeners, and returns `setAppState(state)`. */
-export const controlAppState = () => {
-  const listeners = new Set();
-  beforeEach(() => {
-    AppState.currentState = 'active';
-    AppState.addEventListener.mockImplementation((_type, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
+const listeners = new Set();
+
+/** Puts the app in the foreground, and makes the AppState mock record its listeners. */
+export const resetAppState = () => {
+  AppState.currentState = 'active';
+  AppState.addEventListener.mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
   });
-  return state =>
-    act(async () => {
-      AppState.currentState = state;
-      listeners.forEach(listener => listener(state));
-    });
+};
+
+export const setAppState = state =>
+  act(async () => {
+    AppState.currentState = state;
+    listeners.forEach(listener => listener(state));
+  });
+
+/** Sends the app to the background and back. */
+export const reopenApp = async () => {
+  await setAppState('background');
+  await setAppState('active');
 };

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
-import { buildPurchaseCheck } from '../../dev/in-memory-server/donationFixtures';
+import { buildPurchaseCheck } from '../../dev/in-memory-server/claims';
 import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 

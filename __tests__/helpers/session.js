@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { pressButton } from './pressButton';
 
@@ -19,7 +18,3 @@ export const signOut = async () => {
   await pressButton('Yes, sign out');
   await screen.findByRole('button', { name: 'Sign up' });
 };
-
-/** Returns every stored key and value as one string. */
-export const readStorage = async () =>
-  JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));

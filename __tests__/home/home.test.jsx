@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createInMemoryServer, routes } from '../../dev/in-memory-server';
+import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildCard } from '../../dev/in-memory-server/cards';
 import { buildSupportedCharity } from '../../dev/in-memory-server/charities';
 import { buildDonationSummary } from '../../dev/in-memory-server/donationFixtures';
@@ -34,7 +34,7 @@ test('shows the total of the current year', async () => {
 
   expect(await screen.findByText('$1,234.56')).toBeVisible();
   expect(server.listRequests('GET /donations/summary')[0].query).toEqual({
-    year: new Date().getFullYear(),
+    year: 2026,
   });
 });
 
@@ -194,7 +194,7 @@ test('loads on retry after every section failed', async () => {
   failingRoutes.forEach(route => server.timeOutRoute(route));
   await renderApp({ server });
   await screen.findByText('We couldn’t load your summary');
-  failingRoutes.forEach(route => server.overrideRoute(route, routes[route]));
+  failingRoutes.forEach(route => server.restoreRoute(route));
 
   await pressButton('Try again');
 

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createInMemoryServer, routes } from '../../dev/in-memory-server';
 import { buildEvent } from '../../dev/in-memory-server/merchantFixtures';
 import { renderApp } from '../helpers/renderApp';
+import { waitUntilStored } from '../helpers/storage';
 
 const HOME_ROUTES = [
   'GET /donations/summary',
@@ -15,17 +15,9 @@ const HOME_ROUTES = [
 
 const createStalledServer = stalledRoutes => {
   const server = createInMemoryServer();
-  stalledRoutes.forEach(route =>
-    server.overrideRoute(route, () => new Promise(() => {})),
-  );
+  stalledRoutes.forEach(route => server.deferRoute(route));
   return server;
 };
-
-const waitForPersistedValues = values =>
-  waitFor(async () => {
-    const persistedCache = await AsyncStorage.getItem('queryCache');
-    values.forEach(value => expect(persistedCache).toContain(value));
-  });
 
 test('sends every Home request once before any of them returns', async () => {
   const server = createStalledServer(HOME_ROUTES);
@@ -43,12 +35,12 @@ test('draws Home from the persisted cache while no request returns', async () =>
   await renderApp({
     server: createInMemoryServer({ events: [buildEvent({ merchantId: '3' })] }),
   });
-  await waitForPersistedValues([
+  await waitUntilStored(
     '10177',
     'goalCents',
     'Spokewell Cycles',
     'Tidemere Market',
-  ]);
+  );
   screen.unmount();
 
   await renderApp({ server: createStalledServer(Object.keys(routes)) });

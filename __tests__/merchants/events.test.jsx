@@ -5,6 +5,7 @@ import {
   getFixtureDate,
 } from '../../dev/in-memory-server/merchantFixtures';
 import { buildProfile } from '../../dev/in-memory-server/profile';
+import { pressButton } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
 
 const renderEvents = state =>
@@ -75,9 +76,7 @@ test('an event opens its merchant', async () => {
 test('the empty state opens Merchants', async () => {
   await renderEvents({ events: [] });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Find merchants' }),
-  );
+  await pressButton('Find merchants');
 
   expect(await screen.findByText('Paper Heron Books')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { MerchantSummary } from '../../src/components/merchants/MerchantSummary';
+import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
 
 jest.mock('../../src/components/merchants/MerchantSummary', () => {
@@ -15,9 +16,9 @@ const findButton = name => screen.findByRole('button', { name });
 
 test('Follow shows Following before the server responds', async () => {
   const { server } = await renderApp({ path: 'merchants/1' });
-  server.overrideRoute(FOLLOW_ROUTE, () => new Promise(() => {}));
+  server.deferRoute(FOLLOW_ROUTE);
 
-  await userEvent.press(await findButton('Follow'));
+  await pressButton('Follow');
 
   expect(await findButton('Following')).toBeVisible();
 });
@@ -29,7 +30,7 @@ test('a refused Follow rolls back and shows the reason', async () => {
     { code: 'internal_error', message: 'Something went wrong' },
   ]);
 
-  await userEvent.press(await findButton('Follow'));
+  await pressButton('Follow');
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   expect(await findButton('Follow')).toBeVisible();
@@ -38,7 +39,7 @@ test('a refused Follow rolls back and shows the reason', async () => {
 test('Unfollow removes the follow', async () => {
   const { server } = await renderApp({ path: 'merchants/3' });
 
-  await userEvent.press(await findButton('Unfollow'));
+  await pressButton('Unfollow');
 
   expect(await findButton('Follow')).toBeVisible();
   expect(server.state.merchants[2].isFollowed).toBe(false);
@@ -63,7 +64,7 @@ test('Follow re-renders one row of the list', async () => {
   await waitFor(() =>
     expect(server.listRequests('GET /merchants')).toHaveLength(2),
   );
-  await userEvent.press(await findButton('Back'));
+  await pressButton('Back');
   await findButton(/^Paper Heron Books.*followed$/);
 
   const renderedNames = MerchantSummary.mock.calls.map(

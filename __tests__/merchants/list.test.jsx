@@ -10,7 +10,9 @@ import {
   buildMerchant,
   getFixtureDate,
 } from '../../dev/in-memory-server/merchantFixtures';
+import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
+import { selectOption } from '../helpers/selectOption';
 
 const renderMerchants = state =>
   renderApp({ server: createInMemoryServer(state), path: 'merchants' });
@@ -79,10 +81,7 @@ test('typing a name filters the list', async () => {
 test('the radius picker changes the radius', async () => {
   await renderMerchants({ merchants: [buildMerchant({ distanceKm: 40 })] });
 
-  await userEvent.press(
-    await screen.findByRole('combobox', { name: 'Radius' }),
-  );
-  fireEvent(screen.getByTestId('ios_picker'), 'valueChange', '50', 3);
+  await selectOption('Radius', /^50\skm$/);
 
   expect(await screen.findByText('Food · 40 km')).toBeVisible();
 });
@@ -93,7 +92,7 @@ test('the empty state widens the radius', async () => {
     'No participating merchants nearby — widen the radius',
   );
 
-  await userEvent.press(screen.getByRole('button', { name: 'Widen to 25 km' }));
+  await pressButton('Widen to 25 km');
 
   expect(await screen.findByText('Food · 18 km')).toBeVisible();
 });
@@ -102,9 +101,7 @@ test('the empty state clears the filters', async () => {
   await renderMerchants();
   await userEvent.press(await screen.findByRole('radio', { name: 'Health' }));
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Clear filters' }),
-  );
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('3 nearby · nearest first')).toBeVisible();
 });
@@ -139,7 +136,7 @@ test('the map collapses the filters until they are asked for', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Map' }));
   expect(screen.queryByLabelText('Search merchants')).toBeNull();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Filters' }));
+  await pressButton('Filters');
 
   expect(screen.getByLabelText('Search merchants')).toBeVisible();
 });
@@ -152,7 +149,7 @@ test('Try again reloads a list that failed', async () => {
   await screen.findByText('We couldn’t load merchants');
   server.isReachable = true;
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Paper Heron Books')).toBeVisible();
 });

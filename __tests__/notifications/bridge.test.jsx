@@ -1,10 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakePushService } from '../../dev/fakes/push';
 import { buildNotification } from '../../dev/in-memory-server/notifications';
-import { controlAppState } from '../helpers/appState';
+import { setAppState } from '../helpers/appState';
+import { pressButton } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
-
-const setAppState = controlAppState();
 
 const renderConnectedApp = async path => {
   const push = createFakePushService();
@@ -66,6 +65,15 @@ test('opens the screen of the notification that launched the app', async () => {
   expect(await screen.findByText('Monthly summary')).toBeOnTheScreen();
 });
 
+test('schedules double days once the permission is granted', async () => {
+  const push = createFakePushService({ permission: 'undetermined' });
+  await renderApp({ path: 'notifications/settings', platform: { push } });
+
+  await pressButton('Turn on notifications');
+
+  await waitFor(() => expect(push.notifier.scheduledAlerts.size).toBe(1));
+});
+
 test('cancels scheduled double days on opt-out', async () => {
   const { push } = await renderConnectedApp('notifications/settings');
 
@@ -80,9 +88,7 @@ test('cancels a scheduled double day on unfollow', async () => {
   const { server, push } = await renderConnectedApp('merchants/3');
   server.state.reminders = [];
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Unfollow' }),
-  );
+  await pressButton('Unfollow');
 
   await waitFor(() => expect(push.notifier.scheduledAlerts.size).toBe(0));
 });

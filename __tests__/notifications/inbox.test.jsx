@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildNotification } from '../../dev/in-memory-server/notifications';
+import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
 
 const renderInbox = notifications =>
@@ -8,11 +9,6 @@ const renderInbox = notifications =>
     server: createInMemoryServer({ notifications }),
     path: 'notifications',
   });
-
-const pressMarkAllRead = async () =>
-  userEvent.press(
-    await screen.findByRole('button', { name: 'Mark all as read' }),
-  );
 
 test('shows markup and a line break in an offer title as text', async () => {
   await renderInbox([
@@ -27,7 +23,7 @@ test('shows markup and a line break in an offer title as text', async () => {
 test('marks a notification as read when it is opened', async () => {
   const { server } = await renderInbox([buildNotification()]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Unread/ }));
+  await pressButton(/^Unread/);
 
   await waitFor(() => expect(server.state.notifications[0].isRead).toBe(true));
 });
@@ -36,7 +32,7 @@ test('marks every notification as read', async () => {
   await renderInbox([buildNotification({ id: '2' }), buildNotification()]);
   await screen.findAllByRole('button', { name: /^Unread/ });
 
-  await pressMarkAllRead();
+  await pressButton('Mark all as read');
 
   await waitFor(() =>
     expect(screen.queryAllByRole('button', { name: /^Unread/ }).length).toBe(0),
@@ -50,7 +46,7 @@ test('shows the refusal when marking as read fails', async () => {
     { code: 'service_unavailable', message: 'Try later' },
   ]);
 
-  await pressMarkAllRead();
+  await pressButton('Mark all as read');
 
   expect(await screen.findByText('Try later')).toBeOnTheScreen();
 });

@@ -130,7 +130,7 @@ test('shows a double day that the phone had not scheduled', async () => {
   expect(phone.listShownIds()).toEqual(['double-day:1:2099-11-21']);
 });
 
-test('does not show a double day that was cancelled after its notification', async () => {
+test('does not show a double day that was canceled after its notification', async () => {
   const phone = await createPhone({ state: { reminders: [] } });
   phone.addNotification(DOUBLE_DAY);
 

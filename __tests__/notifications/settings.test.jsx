@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakePushService } from '../../dev/fakes/push';
-import { controlAppState } from '../helpers/appState';
+import { setAppState } from '../helpers/appState';
+import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
-
-const setAppState = controlAppState();
+import { flushCacheWrites } from '../helpers/storage';
 
 const renderSettings = (push = createFakePushService()) =>
   renderApp({ path: 'notifications/settings', platform: { push } });
@@ -41,6 +41,30 @@ test('restores a switch when its save fails', async () => {
   await waitFor(() => expect(offersSwitch).toBeChecked());
 });
 
+test('shows a change before the server responds', async () => {
+  const { server } = await renderSettings();
+  const offersSwitch = await findSwitch(/Offers/, { checked: true });
+  server.deferRoute('PATCH /prefs');
+
+  await userEvent.press(offersSwitch);
+
+  await waitFor(() => expect(offersSwitch).not.toBeChecked());
+});
+
+test('restores a switch when two queued saves both fail', async () => {
+  const { server } = await renderSettings();
+  const offersSwitch = await findSwitch(/Offers/, { checked: true });
+  const sendResponse = server.deferRoute('PATCH /prefs');
+  server.timeOutRoute('GET /prefs');
+  await userEvent.press(offersSwitch);
+  await userEvent.press(await findSwitch(/Offers/, { checked: false }));
+
+  sendResponse([503, { code: 'service_unavailable', message: 'Try later' }]);
+  await flushCacheWrites();
+
+  expect(offersSwitch).toBeChecked();
+});
+
 test('leaves a switch unchanged while offline', async () => {
   const { server } = await renderSettings();
   const offersSwitch = await findSwitch(/Offers/);
@@ -67,9 +91,7 @@ test('opens the system settings when permission is denied', async () => {
   };
   await renderSettings(push);
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Open system settings' }),
-  );
+  await pressButton('Open system settings');
 
   expect(push.openSettings).toHaveBeenCalledTimes(1);
 });
@@ -96,9 +118,7 @@ test("shows the denied state after the OS's prompt is refused", async () => {
     }),
   );
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Turn on notifications' }),
-  );
+  await pressButton('Turn on notifications');
 
   expect(
     await screen.findByText('Push notifications are off'),

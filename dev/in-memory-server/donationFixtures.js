@@ -50,34 +50,3 @@ export const buildDonationSummary = overrides => ({
   charities: [],
   ...overrides,
 });
-
-export const buildPurchaseCheck = overrides => ({
-  outcome: 'no_match',
-  donations: [],
-  cardExpiredOn: null,
-  cardLinkedAt: null,
-  receivedThrough: '2026-11-18',
-  nextDonationCents: 120,
-  isClaimable: false,
-  claimId: null,
-  ...overrides,
-});
-
-export const buildClaim = overrides => ({
-  id: '1',
-  merchantId: '1',
-  merchantName: 'Spokewell Cycles',
-  merchantCategory: 'services',
-  cardId: '1',
-  cardBrand: 'visa',
-  cardLast4: '4242',
-  purchaseDate: '2026-11-12',
-  amountCents: 7500,
-  outcome: 'no_match',
-  note: null,
-  status: 'open',
-  answer: null,
-  createdAt: '2026-11-19T12:00:00.000Z',
-  answeredAt: null,
-  ...overrides,
-});

@@ -1,19 +1,9 @@
 import {
-  buildClaim,
   buildDonation,
   buildDonationSummary,
   buildHistoryEntry,
-  buildPurchaseCheck,
 } from './donationFixtures';
-
-const DEFAULT_PAGE_SIZE = 50;
-
-const EXAMPLE_PURCHASE = {
-  merchantId: '1',
-  cardId: '1',
-  purchaseDate: '2026-11-12',
-  amountCents: 7500,
-};
+import { buildPage } from './pagination';
 
 export const createState = () => {
   const year = new Date().getFullYear();
@@ -32,35 +22,16 @@ export const createState = () => {
         { id: '2', name: 'Mossy Paws Rescue' },
       ],
     }),
-    merchantMatches: [
-      {
-        id: '1',
-        name: 'Spokewell Cycles',
-        category: 'services',
-        address: '88 Canal Street, New York',
-        status: 'active',
-      },
-    ],
-    purchaseCheck: buildPurchaseCheck({ isClaimable: true }),
-    claims: [],
   };
 };
 
 export const routes = {
   'GET /donations': ({ state, query }) => {
-    const { charityId, year = '', cursor, limit = DEFAULT_PAGE_SIZE } = query;
+    const { charityId, year = '' } = query;
     const donations = state.donations
       .filter(donation => !charityId || donation.charityId === charityId)
       .filter(donation => donation.localDate.startsWith(year));
-    const startIndex = Number(cursor ?? 0);
-    const endIndex = startIndex + limit;
-    return [
-      200,
-      {
-        items: donations.slice(startIndex, endIndex),
-        nextCursor: endIndex < donations.length ? String(endIndex) : null,
-      },
-    ];
+    return [200, buildPage(donations, query)];
   },
   'GET /donations/summary': ({ state }) => [200, state.donationSummary],
   'GET /donations/{id}': ({ state, params }) => {
@@ -80,25 +51,4 @@ export const routes = {
           { code: 'not_found', message: `Donation ${params.id} not found` },
         ];
   },
-  'GET /merchants/search': ({ state, query: { query = '' } }) => {
-    const items = state.merchantMatches.filter(({ name }) =>
-      name.toLowerCase().includes(query.toLowerCase()),
-    );
-    return [200, { items, nextCursor: null }];
-  },
-  'POST /donation-claims/check': ({ state }) => [200, state.purchaseCheck],
-  'POST /donation-claims': ({ state, body }) => {
-    const claim = buildClaim({ id: String(state.claims.length + 1), ...body });
-    state.claims.unshift(claim);
-    return [201, claim];
-  },
-  'GET /donation-claims': ({ state }) => [
-    200,
-    { items: state.claims, nextCursor: null },
-  ],
-};
-
-export const exampleRequests = {
-  'POST /donation-claims/check': { body: EXAMPLE_PURCHASE },
-  'POST /donation-claims': { body: EXAMPLE_PURCHASE },
 };

@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
 import * as cards from './cards';
 import * as charities from './charities';
+import * as claims from './claims';
 import * as donations from './donations';
 import * as merchants from './merchants';
 import * as notifications from './notifications';
@@ -12,6 +13,7 @@ const FEATURES = [
   cards,
   merchants,
   donations,
+  claims,
   notifications,
 ];
 
@@ -24,7 +26,7 @@ export const exampleRequests = mergeFeatures(
   feature => feature.exampleRequests,
 );
 
-/** Matches `requestLine` ("GET /cards/7") to a route ("GET /cards/{id}"). A literal route wins. */
+/** Matches `requestLine` ("GET /cards/7") to a route ("GET /cards/{id}"). A literal route takes precedence. */
 const matchRoute = (routeNames, requestLine) => {
   if (routeNames.includes(requestLine)) {
     return { route: requestLine, params: {} };
@@ -70,6 +72,20 @@ export const createInMemoryServer = stateOverrides => {
 
     overrideRoute(route, handler) {
       handlers[route] = handler;
+    },
+
+    restoreRoute(route) {
+      handlers[route] = routes[route];
+    },
+
+    /** Leaves requests to `route` pending until the returned function is called with `[status, body]`. */
+    deferRoute(route) {
+      let sendResponse;
+      const response = new Promise(resolve => {
+        sendResponse = resolve;
+      });
+      handlers[route] = () => response;
+      return sendResponse;
     },
 
     timeOutRoute(route) {

@@ -1,6 +1,5 @@
 import { buildEvent, buildMerchant, POSTAL_AREAS } from './merchantFixtures';
-
-const PAGE_SIZE = 50;
+import { buildPage } from './pagination';
 
 const findMerchant = (state, merchantId) =>
   state.merchants.find(merchant => merchant.id === merchantId);
@@ -8,7 +7,7 @@ const findMerchant = (state, merchantId) =>
 const findPostalArea = code =>
   POSTAL_AREAS.find(area => area.postalCode === code);
 
-const buildMerchantPage = ({ state, query }, pageSize) => {
+const buildMerchantPage = ({ state, query }, limit) => {
   const { category, followed, query: searchText = '', cursor, lat } = query;
   const matches = state.merchants.filter(
     merchant =>
@@ -18,11 +17,8 @@ const buildMerchantPage = ({ state, query }, pageSize) => {
       (!followed || merchant.isFollowed) &&
       merchant.name.toLowerCase().includes(searchText.toLowerCase()),
   );
-  const startIndex = Number(cursor ?? 0);
-  const endIndex = startIndex + pageSize;
   return {
-    items: matches.slice(startIndex, endIndex),
-    nextCursor: endIndex < matches.length ? String(endIndex) : null,
+    ...buildPage(matches, { cursor, limit }),
     totalCount: matches.length,
     origin: lat
       ? { type: 'coordinates' }
@@ -73,7 +69,7 @@ export const createState = () => ({
 });
 
 export const routes = {
-  'GET /merchants': request => [200, buildMerchantPage(request, PAGE_SIZE)],
+  'GET /merchants': request => [200, buildMerchantPage(request)],
   'GET /merchants/map': request => [200, buildMerchantPage(request, Infinity)],
   'GET /merchants/{id}': ({ state, params: { id } }) => {
     const merchant = findMerchant(state, id);

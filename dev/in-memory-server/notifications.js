@@ -1,3 +1,5 @@
+import { buildPage } from './pagination';
+
 export const buildNotification = overrides => ({
   id: '1',
   type: 'donation_recorded',
@@ -47,14 +49,10 @@ const markRead = (state, isSelected) => {
 };
 
 export const routes = {
-  'GET /notifications': ({ state, query: { cursor, limit = 50 } }) => {
-    const startIndex = Number(cursor ?? 0);
-    const endIndex = startIndex + limit;
-    const items = state.notifications.slice(startIndex, endIndex);
-    const nextCursor =
-      endIndex < state.notifications.length ? String(endIndex) : null;
-    return [200, { items, nextCursor }];
-  },
+  'GET /notifications': ({ state, query }) => [
+    200,
+    buildPage(state.notifications, query),
+  ],
   'GET /notifications/unread-count': ({ state }) => [
     200,
     { unreadCount: state.notifications.filter(item => !item.isRead).length },

@@ -27,11 +27,19 @@ const truncatePages = data =>
       }
     : data;
 
+/** A restored error would disable writes at the next launch, before any request has failed. */
+const removeError = query => ({
+  ...query,
+  state: { ...query.state, status: 'success', error: null },
+});
+
 /** Keeps the most recently updated queries that fit in MAX_CHARACTER_COUNT. */
 const serializeCache = ({ clientState, ...metadata }) => {
-  const newestFirst = [...clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  );
+  const newestFirst = clientState.queries
+    .map(removeError)
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
   const queries = [];
   let characterCount = 0;
   for (const query of newestFirst) {

@@ -45,6 +45,11 @@ export const queryKeys = {
   },
 };
 
+export const mutationKeys = {
+  chooseFirstCharity: ['chooseFirstCharity'],
+  setPreference: ['setPreference'],
+};
+
 /** Prefixes of the queries that are available offline. */
 export const PERSISTED_QUERY_KEYS = [
   queryKeys.profile,

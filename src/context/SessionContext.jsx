@@ -13,7 +13,7 @@ import { usePlatform } from './PlatformContext';
 const SessionContext = createContext(null);
 const StartSessionContext = createContext(null);
 
-/** Returns `{ httpClient, token, userId, signOut }`, or null when signed out. */
+/** Returns `{ httpClient, token, userId, clearSession, signOut }`, or null when signed out. */
 export const useSession = () => useContext(SessionContext);
 
 /** Returns `startSession({ token, user })`. Available only when signed out. */
@@ -62,6 +62,7 @@ export const SessionProvider = ({ children }) => {
       <PersistQueryClientProvider
         client={session.queryClient}
         persistOptions={session.persistOptions}
+        // Restored data is stale, however recently it was saved.
         onSuccess={() =>
           session.queryClient.invalidateQueries({ refetchType: 'none' })
         }

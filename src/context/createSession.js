@@ -14,33 +14,38 @@ import { showInfoToast } from '../utils/toast';
  * the next supporter's session.
  */
 export const createSession = ({ platform, credentials, onSignOut }) => {
-  const { apiUrl, push, tokenStore } = platform;
+  const { apiUrl, push, share, tokenStore } = platform;
   const { token, userId } = credentials;
   const abortController = new AbortController();
   const { signal } = abortController;
 
-  const signOut = async () => {
-    if (signal.aborted) {
-      return;
-    }
+  /** Removes the supporter's data from the phone, without a request to the server. */
+  const clearSession = async () => {
     abortController.abort();
     onSignOut();
-    // The steps are independent: offline, revocation fails and the device is still cleared.
     await Promise.allSettled([
       tokenStore.clearCredentials().finally(push.clear),
       clearPersistedCache(),
-      revokeSession(createHttpClient({ apiUrl, token })),
+      share.deleteSharedFiles(),
     ]);
   };
 
+  // Offline, the revocation fails and the phone is still cleared.
+  const signOut = () =>
+    Promise.allSettled([
+      clearSession(),
+      revokeSession(createHttpClient({ apiUrl, token })),
+    ]);
+
   const onUnauthorized = () => {
     showInfoToast(i18n.t('app:sessionExpired'));
-    signOut();
+    clearSession();
   };
 
   return {
     token,
     userId,
+    clearSession,
     signOut,
     httpClient: createHttpClient({ apiUrl, token, signal, onUnauthorized }),
     queryClient: createQueryClient(),

@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { CURSOR_PAGINATION, getPageItems } from '../api/pagination';
-import { queryKeys } from '../api/queryKeys';
+import { mutationKeys, queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
 import {
   addCharity,
@@ -47,38 +47,69 @@ export const useCharitySearch = query => {
   });
 };
 
-const useCharityMutation = sendRequest => {
+/** `updateCharities` edits the cached list first, so it is correct even if the refetch fails. */
+const useCharityMutation = ({ mutationKey, sendRequest, updateCharities }) => {
   const { httpClient } = useSession();
   const queryClient = useQueryClient();
+  const queryKey = queryKeys.charities.supported;
   return useMutation({
-    // Mutations in one scope run in order, so the last choice is the one that stays.
+    mutationKey,
+    // Mutations in one scope run in order, so the last tap is the last write.
     scope: { id: 'charities' },
     mutationFn: variables => sendRequest(httpClient, variables),
-    onSuccess: () =>
-      Promise.all([
-        queryClient.invalidateQueries({
-          queryKey: queryKeys.charities.supported,
-        }),
-        queryClient.invalidateQueries({ queryKey: queryKeys.profile }),
-      ]),
+    onSuccess: (result, variables) => {
+      queryClient.setQueryData(
+        queryKey,
+        charities => charities && updateCharities(charities, variables, result),
+      );
+      queryClient.invalidateQueries({ queryKey });
+      queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+    },
   });
 };
 
-export const useAddCharity = () => useCharityMutation(addCharity);
-
-export const useRemoveCharity = () => useCharityMutation(removeCharity);
+const excludeCharity = (charities, charityId) =>
+  charities.filter(charity => charity.id !== charityId);
 
 const activateCharity = (httpClient, charityId) =>
   updateProfile(httpClient, { activeCharityId: charityId });
 
-export const useActivateCharity = () => useCharityMutation(activateCharity);
+export const useAddCharity = () =>
+  useCharityMutation({
+    sendRequest: addCharity,
+    updateCharities: (charities, charityId, addedCharity) => [
+      ...excludeCharity(charities, charityId),
+      addedCharity,
+    ],
+  });
 
-/** The choice in onboarding. A supporter who goes back and chooses again replaces `previousCharityId`. */
+export const useRemoveCharity = () =>
+  useCharityMutation({
+    sendRequest: removeCharity,
+    updateCharities: excludeCharity,
+  });
+
+export const useActivateCharity = () =>
+  useCharityMutation({
+    sendRequest: activateCharity,
+    updateCharities: (charities, charityId) =>
+      charities.map(charity => ({
+        ...charity,
+        isActive: charity.id === charityId,
+      })),
+  });
+
+/** Step 1 of onboarding. A supporter who goes back and chooses again replaces `previousCharityId`. */
 export const useChooseFirstCharity = () =>
-  useCharityMutation(async (httpClient, { charityId, previousCharityId }) => {
-    await addCharity(httpClient, charityId);
-    await activateCharity(httpClient, charityId);
-    if (previousCharityId && previousCharityId !== charityId) {
-      await removeCharity(httpClient, previousCharityId);
-    }
+  useCharityMutation({
+    mutationKey: mutationKeys.chooseFirstCharity,
+    sendRequest: async (httpClient, { charityId, previousCharityId }) => {
+      const charity = await addCharity(httpClient, charityId);
+      await activateCharity(httpClient, charityId);
+      if (previousCharityId && previousCharityId !== charityId) {
+        await removeCharity(httpClient, previousCharityId);
+      }
+      return { ...charity, isActive: true };
+    },
+    updateCharities: (_charities, _variables, chosenCharity) => [chosenCharity],
   });

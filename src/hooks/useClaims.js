@@ -41,6 +41,3 @@ export const useFileClaim = () => {
       queryClient.invalidateQueries({ queryKey: queryKeys.claims }),
   });
 };
-
-export { useCardHistory } from './useCards';
-export { useMerchantSearch } from './useMerchants';

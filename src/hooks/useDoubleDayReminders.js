@@ -1,5 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../api/queryKeys';
 import { usePlatform } from '../context/PlatformContext';
 import { useSession } from '../context/SessionContext';
@@ -9,31 +8,18 @@ import { fetchReminders } from '../services/notifications';
 export const useDoubleDayReminders = () => {
   const { push } = usePlatform();
   const { httpClient, userId } = useSession();
-  const queryClient = useQueryClient();
-
-  const { refetch } = useQuery({
+  useQuery({
     queryKey: queryKeys.reminders,
     queryFn: async ({ signal }) => {
       const reminders = await fetchReminders(httpClient);
-      // A newer fetch aborts this one, whose list may be out of date.
+      // signal is aborted once a newer fetch has started, so reminders may be out of date.
       if (!signal.aborted) {
         await push.scheduleReminders(userId, reminders);
       }
       return reminders;
     },
-    // With data, a refetch replaces a request in flight instead of joining it.
+    // An invalidation restarts a request in flight only if the query has data.
     initialData: [],
     staleTime: 0,
   });
-
-  // Follows, preferences and the permission all change through mutations.
-  useEffect(
-    () =>
-      queryClient.getMutationCache().subscribe(({ action }) => {
-        if (action?.type === 'success') {
-          refetch();
-        }
-      }),
-    [queryClient, refetch],
-  );
 };

@@ -1,4 +1,8 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { CURSOR_PAGINATION, getPageItems } from '../api/pagination';
 import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
@@ -32,11 +36,15 @@ export const useEvents = ({ isFollowedOnly }) => {
   const { httpClient } = useSession();
   const { loadLastCoordinates } = useCoordinatesLoader();
   const profileQuery = useProfile();
-  const postalCode = profileQuery.data?.postalCode;
+  const queryClient = useQueryClient();
   return useInfiniteQuery({
     queryKey: queryKeys.events.list({ isFollowedOnly }),
     queryFn: async ({ pageParam }) => {
       const coordinates = await loadLastCoordinates();
+      // A change of postal code refetches before this hook renders with the new profile.
+      const postalCode = queryClient.getQueryData(
+        queryKeys.profile,
+      )?.postalCode;
       return fetchEvents(httpClient, {
         ...coordinates,
         radiusKm: coordinates || postalCode ? EVENT_RADIUS_KM : undefined,

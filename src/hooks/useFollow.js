@@ -14,18 +14,19 @@ export const useFollow = merchant => {
   const queryClient = useQueryClient();
 
   const mutation = useMutation({
-    // Requests in one scope run in order, so the last tap decides.
+    // Mutations in one scope run in order, so the last tap is the last write.
     scope: { id: `follow:${merchant.id}` },
     mutationFn: shouldFollow =>
       shouldFollow
         ? followMerchant(httpClient, merchant.id)
         : unfollowMerchant(httpClient, merchant.id),
-    onSuccess: async (_, isFollowed) => {
+    onSuccess: async (_result, isFollowed) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.merchants.all });
       updateCachedMerchant(queryClient, merchant.id, { isFollowed });
       queryClient.invalidateQueries({ queryKey: queryKeys.merchants.all });
       queryClient.invalidateQueries({ queryKey: queryKeys.events.all });
       queryClient.invalidateQueries({ queryKey: queryKeys.profile });
+      queryClient.invalidateQueries({ queryKey: queryKeys.reminders });
     },
     onError: error => showErrorToast(error.message),
   });

@@ -17,6 +17,8 @@ import { expireDoubleDay } from '../utils/merchantDates';
 import { findCachedMerchant } from './merchantCache';
 import { useCoordinatesLoader } from './useOrigin';
 
+export const DEFAULT_MERCHANT_FILTERS = { radiusKm: 10, followed: false };
+
 const selectSearchResult = data => ({
   merchants: getPageItems(data).map(expireDoubleDay),
   totalCount: data.pages[0].totalCount,

@@ -1,15 +1,19 @@
+import { useMutationState } from '@tanstack/react-query';
 import { useState } from 'react';
+import { mutationKeys } from '../api/queryKeys';
 import { useProfile } from './useProfile';
 
-/** Onboarding starts when the profile has no active charity, and continues after step 1 sets one. */
+/** Onboarding shows while the profile has no active charity, and continues if step 1 sets one. */
 export const useOnboarding = () => {
   const { data: profile } = useProfile();
-  const [status, setStatus] = useState('notStarted');
-  if (status === 'notStarted' && profile?.activeCharityId === null) {
-    setStatus('started');
-  }
+  const submissions = useMutationState({
+    filters: { mutationKey: mutationKeys.chooseFirstCharity },
+  });
+  const [isFinished, setIsFinished] = useState(false);
+  const hasStarted =
+    profile?.activeCharityId === null || submissions.length > 0;
   return {
-    isOnboarding: status === 'started',
-    finishOnboarding: () => setStatus('finished'),
+    isOnboarding: hasStarted && !isFinished,
+    finishOnboarding: () => setIsFinished(true),
   };
 };

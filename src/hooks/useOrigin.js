@@ -76,5 +76,3 @@ export const useOrigin = () => {
     isLocating: isFetching,
   };
 };
-
-export { useLocationPermission } from './useLocationPermission';

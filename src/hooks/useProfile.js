@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
 import {
@@ -7,6 +8,7 @@ import {
   resendVerificationEmail,
   updateProfile,
 } from '../services/profile';
+import { showSuccessToast } from '../utils/toast';
 
 export const useProfile = () => {
   const { httpClient } = useSession();
@@ -34,11 +36,13 @@ export const useUpdateProfile = () => {
 };
 
 export const useDeleteAccount = () => {
-  const { httpClient, signOut } = useSession();
+  const { httpClient, clearSession } = useSession();
+  const { t } = useTranslation('account');
   return useMutation({
     mutationFn: () => deleteAccount(httpClient),
     onSuccess: () => {
-      signOut();
+      showSuccessToast(t('deletion.success'));
+      clearSession();
     },
   });
 };

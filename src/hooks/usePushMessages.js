@@ -58,5 +58,3 @@ export const usePushMessages = () => {
     [push, staleKeys, invalidateStaleKeys, openNotification],
   );
 };
-
-export { useOpenNotification };

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../api/queryKeys';
 import { usePlatform } from '../context/PlatformContext';
@@ -11,14 +11,20 @@ import { showErrorToast } from '../utils/toast';
 export const usePushPermission = () => {
   const { push } = usePlatform();
   const { t } = useTranslation('notifications');
-  const { data: status, refetch } = useQuery({
+  const queryClient = useQueryClient();
+  const { data: status } = useQuery({
     queryKey: queryKeys.notificationPermission,
     queryFn: () => push.getPermissionStatus(),
   });
   const { mutate } = useMutation({
     mutationFn: () =>
       status === 'denied' ? push.openSettings() : push.requestPermission(),
-    onSuccess: () => refetch(),
+    onSuccess: () => {
+      queryClient.invalidateQueries({
+        queryKey: queryKeys.notificationPermission,
+      });
+      queryClient.invalidateQueries({ queryKey: queryKeys.reminders });
+    },
     onError: () => showErrorToast(t('permission.error')),
   });
   return { status, enablePush: () => mutate() };

@@ -6,8 +6,9 @@ import { LegalPageScreen } from '../screens/legal/LegalPageScreen';
 import { CardStepScreen } from '../screens/onboarding/CardStepScreen';
 import { CharityStepScreen } from '../screens/onboarding/CharityStepScreen';
 import { LocationStepScreen } from '../screens/onboarding/LocationStepScreen';
+import { OfflinePrefetch } from './OfflinePrefetch';
 import { PushBridge } from './PushBridge';
-import { stackScreens } from './screens';
+import { STACK_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -32,13 +33,8 @@ const renderOnboardingScreens = finishOnboarding => (
 const renderMainScreens = () => (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
-    {stackScreens.map(({ name, component, options }) => (
-      <Stack.Screen
-        key={name}
-        name={name}
-        component={component}
-        options={options}
-      />
+    {STACK_SCREENS.map(({ name, component }) => (
+      <Stack.Screen key={name} name={name} component={component} />
     ))}
   </>
 );
@@ -57,6 +53,7 @@ export const SignedInNavigator = () => {
           : renderMainScreens()}
         <Stack.Screen name="LegalPage" component={LegalPageScreen} />
       </Stack.Navigator>
+      {!isOnboarding && <OfflinePrefetch />}
     </PushBridge>
   );
 };

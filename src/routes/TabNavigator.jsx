@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { tabScreens } from './screens';
+import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -11,12 +11,12 @@ export const TabNavigator = () => {
   const { t } = useTranslation('app');
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-      {tabScreens.map(({ name, component, options, tabIcon }) => (
+      {TAB_SCREENS.map(({ name, component, tabIcon }) => (
         <Tab.Screen
           key={name}
           name={name}
           component={component}
-          options={{ ...options, title: t(`tabs.${name}`), tabIcon }}
+          options={{ title: t(`tabs.${name}`), tabIcon }}
         />
       ))}
     </Tab.Navigator>

@@ -1,12 +1,8 @@
 import { Linking } from 'react-native';
-import { stackScreens, tabScreens } from './screens';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 const getPathsByName = screens =>
-  Object.fromEntries(
-    screens
-      .filter(screen => screen.path !== undefined)
-      .map(screen => [screen.name, screen.path]),
-  );
+  Object.fromEntries(screens.map(screen => [screen.name, screen.path]));
 
 const LINKING_OPTIONS = {
   prefixes: ['nearkind://'],
@@ -18,8 +14,8 @@ const LINKING_OPTIONS = {
       OnboardingCharity: 'onboarding/charity',
       OnboardingCard: 'onboarding/card',
       OnboardingLocation: 'onboarding/location',
-      Tabs: { screens: getPathsByName(tabScreens) },
-      ...getPathsByName(stackScreens),
+      Tabs: { screens: getPathsByName(TAB_SCREENS) },
+      ...getPathsByName(STACK_SCREENS),
     },
   },
 };

@@ -16,8 +16,10 @@ export const searchCharities = async (httpClient, { query, cursor }) => {
   return response.data;
 };
 
+/** @returns {Promise<Schemas['SupportedCharity']>} */
 export const addCharity = async (httpClient, charityId) => {
-  await httpClient.post('/charities', { charityId });
+  const response = await httpClient.post('/charities', { charityId });
+  return response.data;
 };
 
 export const removeCharity = async (httpClient, charityId) => {

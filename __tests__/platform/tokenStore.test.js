@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getGenericPassword } from 'react-native-keychain';
 import { tokenStore } from '../../src/platform/tokenStore';
-import { readStorage } from '../helpers/session';
+import { readStorage } from '../helpers/storage';
 
 jest.mock('react-native-keychain', () => {
   let entry = false;

@@ -16,10 +16,6 @@ const renderWebView = props => {
   return screen.getByLabelText('Page');
 };
 
-beforeEach(() => {
-  Linking.openURL.mockReset().mockResolvedValue();
-});
-
 test.each([
   [`${ORIGIN}/legal/terms`, true, true],
   [`${ORIGIN}/legal/terms#cards`, undefined, true],

@@ -1,1 +1,0 @@
-export { usePreferences as usePrefs, useSetPreference } from './usePreferences';
