@@ -12,6 +12,7 @@ import { useAnnouncement } from './useAnnouncement';
 /** `action` and `secondaryAction` hold the props of a Button. */
 export const EmptyState = ({
   illustration = <EmptyResultsIllustration />,
+  hasIllustration = true,
   title,
   message,
   action,
@@ -19,7 +20,7 @@ export const EmptyState = ({
   style,
 }) => (
   <View style={[styles.container, style]}>
-    {illustration}
+    {hasIllustration && illustration}
     <View style={styles.text}>
       <Text role="heading" aria-level={2} variant="title" align="center">
         {title}
@@ -42,7 +43,7 @@ export const ErrorState = ({
   message,
   onRetry,
   isRetrying = false,
-  style,
+  ...emptyStateProps
 }) => {
   const { t } = useTranslation();
   useAnnouncement(title);
@@ -57,7 +58,7 @@ export const ErrorState = ({
         isLoading: isRetrying,
         onPress: () => onRetry(),
       }}
-      style={style}
+      {...emptyStateProps}
     />
   );
 };

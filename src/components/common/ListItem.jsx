@@ -82,6 +82,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
+    rowGap: spacing.xxxs,
   },
   title: { flexShrink: 1, maxWidth: '100%' },
   titleBeforeValue: { flexGrow: 1 },

@@ -14,6 +14,7 @@ export const MerchantSummary = ({ merchant }) => {
       leading={<CategoryIcon category={category} size={48} />}
       title={merchant.name}
       isFollowed={merchant.isFollowed}
+      hasShortRate
       rate={
         <Text variant="title" color="textLink">
           {formatRate(merchant.effectiveRateBps)}

@@ -1,17 +1,23 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing, useHasLargeText } from '../../theme';
+import { spacing, useHasLargeText, useIsCompactWidth } from '../../theme';
 import { Icon, Text } from '../common';
 
-/** A merchant's or an event's row. With large text, `rate` moves under the title to leave it the width. */
+/**
+ * A merchant's or an event's row. `rate` moves under the title with large text,
+ * and also on a narrow phone unless `hasShortRate`.
+ */
 export const RateRow = ({
   leading,
   title,
   isFollowed,
   rate,
   rateNote,
+  hasShortRate = false,
   children,
 }) => {
-  const isStacked = useHasLargeText();
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactWidth();
+  const isStacked = hasLargeText || (isCompact && !hasShortRate);
   const rateElement = (
     <View style={isStacked ? styles.stackedRate : styles.trailingRate}>
       {rate}

@@ -38,6 +38,7 @@ const SupportedCharityItem = ({ charity, isActive, ...listItemProps }) => {
 
 /** The row in edit mode, which removes a charity without a swipe. */
 export const RemovableCharityRow = ({ charity, isActive, onRemove }) => {
+  const styles = useStyles();
   const { t } = useTranslation('charities');
   return (
     <SupportedCharityItem
@@ -50,6 +51,7 @@ export const RemovableCharityRow = ({ charity, isActive, onRemove }) => {
           variant="plain"
           color={isActive ? 'outline' : 'danger'}
           onPress={onRemove}
+          style={styles.removeButton}
         />
       }
     />
@@ -131,6 +133,8 @@ export const SelectableCharityRow = ({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { backgroundColor: colors.surface },
   swipedRow: { backgroundColor: colors.surfaceMuted },
+  // Takes the width of the radio that it replaces, so the text does not reflow.
+  removeButton: { marginHorizontal: -spacing.md },
   actionArea: { width: 88 },
   action: {
     flex: 1,

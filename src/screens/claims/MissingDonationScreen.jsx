@@ -12,7 +12,7 @@ import {
 } from '../../components/common';
 import { useCardHistory } from '../../hooks/useCards';
 import { useClaims } from '../../hooks/useClaims';
-import { useReducedMotion } from '../../theme';
+import { spacing, useReducedMotion } from '../../theme';
 import { PurchaseChecker } from './PurchaseChecker';
 
 export const MissingDonationScreen = ({ navigation }) => {
@@ -25,7 +25,7 @@ export const MissingDonationScreen = ({ navigation }) => {
 
   const scrollToResult = ({ nativeEvent }) =>
     scrollRef.current?.scrollTo({
-      y: nativeEvent.layout.y,
+      y: nativeEvent.layout.y - spacing.sm,
       animated: !shouldReduceMotion,
     });
 

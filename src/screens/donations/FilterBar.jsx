@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, PickerChip } from '../../components/common';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactWidth } from '../../theme';
 
 export const FilterBar = ({
   filter,
@@ -11,19 +11,20 @@ export const FilterBar = ({
   onShare,
 }) => {
   const { t } = useTranslation('donations');
+  const hasIcons = !useIsCompactWidth();
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
         <PickerChip
           label={t('filter.charity')}
-          icon="heart-outline"
+          icon={hasIcons && 'heart-outline'}
           options={charityOptions}
           value={filter.charityId}
           onChange={charityId => onChange({ charityId })}
         />
         <PickerChip
           label={t('filter.year')}
-          icon="calendar-blank-outline"
+          icon={hasIcons && 'calendar-blank-outline'}
           options={yearOptions}
           value={filter.year}
           onChange={year => onChange({ year })}

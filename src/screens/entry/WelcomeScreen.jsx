@@ -11,7 +11,12 @@ import {
   Text,
   useScreenInsets,
 } from '../../components/common';
-import { createThemedStyles, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  spacing,
+  useHasLargeText,
+  useIsCompactHeight,
+} from '../../theme';
 import { SignInSheet } from './SignInSheet';
 
 const BENEFIT_ICONS = {
@@ -19,6 +24,7 @@ const BENEFIT_ICONS = {
   card: 'credit-card-check',
   shop: 'storefront',
 };
+const BUTTON_VARIANTS = { 'sign-up': 'primary', 'sign-in': 'secondary' };
 
 /** Below the status bar. The header has shrunk to this height whenever the screen scrolls. */
 const MIN_HEADER_HEIGHT = 200;
@@ -53,12 +59,12 @@ const WelcomeHeader = () => {
   );
 };
 
-const Benefit = ({ name, icon }) => {
+const Benefit = ({ name, icon, isCompact }) => {
   const { t } = useTranslation('entry');
   const styles = useStyles();
   return (
     <View style={styles.benefit}>
-      <IconTile icon={icon} size={48} />
+      <IconTile icon={icon} size={isCompact ? 36 : 48} />
       <View style={styles.benefitText}>
         <Text variant="bodyStrong">{t(`benefits.${name}.title`)}</Text>
         <Text variant="caption" color="onSurfaceVariant">
@@ -69,10 +75,31 @@ const Benefit = ({ name, icon }) => {
   );
 };
 
+/** On a short screen the buttons share a row, which leaves room for every benefit. */
+const EntryButtons = ({ isCompact, onOpenPage }) => {
+  const { t } = useTranslation('entry');
+  const styles = useStyles();
+  const isRow = !useHasLargeText() && isCompact;
+  return (
+    <View style={[styles.buttons, isRow && styles.buttonRow]}>
+      {Object.entries(BUTTON_VARIANTS).map(([page, variant]) => (
+        <Button
+          key={page}
+          label={t(page)}
+          variant={variant}
+          onPress={() => onOpenPage(page)}
+          style={isRow && styles.rowButton}
+        />
+      ))}
+    </View>
+  );
+};
+
 export const WelcomeScreen = () => {
   const { t } = useTranslation('entry');
   const insets = useScreenInsets();
   const styles = useStyles();
+  const isCompact = useIsCompactHeight();
   const [page, setPage] = useState('sign-in');
   const [sheetStatus, setSheetStatus] = useState('closed');
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
@@ -100,7 +127,7 @@ export const WelcomeScreen = () => {
             {t('headline')}
           </Text>
           {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (
-            <Benefit key={name} name={name} icon={icon} />
+            <Benefit key={name} name={name} icon={icon} isCompact={isCompact} />
           ))}
         </View>
       </ScrollView>
@@ -113,12 +140,7 @@ export const WelcomeScreen = () => {
         {sheetStatus === 'failed' && (
           <Notice tone="danger" message={t('failed')} />
         )}
-        <Button label={t('sign-up')} onPress={() => openPage('sign-up')} />
-        <Button
-          label={t('sign-in')}
-          variant="secondary"
-          onPress={() => openPage('sign-in')}
-        />
+        <EntryButtons isCompact={isCompact} onOpenPage={openPage} />
       </View>
       <SignInSheet
         isVisible={sheetStatus === 'open'}
@@ -149,6 +171,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   headline: { marginBottom: spacing.xxs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1, gap: spacing.xxxs },
+  buttons: { gap: spacing.sm },
+  buttonRow: { flexDirection: 'row' },
+  rowButton: { flex: 1 },
   actions: {
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,

@@ -51,7 +51,7 @@ export const RateCard = ({ merchant, charityName }) => {
               donation: formatMoney(example.usualDonationCents),
             })}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
             {charityName
               ? t('detail.usualRateFor', { charity: charityName })
               : t('detail.usualRate')}

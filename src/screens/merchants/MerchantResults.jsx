@@ -7,6 +7,7 @@ import {
   ScrollArea,
   SkeletonList,
 } from '../../components/common';
+import { useIsCompactHeight } from '../../theme';
 import { MapResults } from './MapResults';
 import { MerchantList } from './MerchantList';
 
@@ -19,6 +20,8 @@ export const MerchantResults = ({
 }) => {
   const { t } = useTranslation('merchants');
   const navigation = useNavigation();
+  // Under the filters, a short screen has room for the picture or the button.
+  const hasIllustration = !useIsCompactHeight();
   const openMerchant = useCallback(
     merchant =>
       navigation.navigate('MerchantDetail', { merchantId: merchant.id }),
@@ -30,6 +33,7 @@ export const MerchantResults = ({
       <ScrollArea>
         {listQuery.isLoadingError ? (
           <ErrorState
+            hasIllustration={hasIllustration}
             title={t('results.loadFailed')}
             onRetry={listQuery.refetch}
           />
@@ -56,7 +60,7 @@ export const MerchantResults = ({
         {listQuery.isPlaceholderData ? (
           <SkeletonList />
         ) : (
-          <EmptyState {...emptyResult} />
+          <EmptyState hasIllustration={hasIllustration} {...emptyResult} />
         )}
       </ScrollArea>
     );

@@ -7,7 +7,7 @@ import { PostalCodeField } from '../../components/postal/PostalCodeField';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { usePostalLookup } from '../../hooks/usePostalLookup';
 import { useUpdateProfile } from '../../hooks/useProfile';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 import { NeighborhoodIllustration } from './NeighborhoodIllustration';
 import { OnboardingProgress, OnboardingTitle } from './OnboardingHeader';
 
@@ -61,6 +61,7 @@ export const LocationStepScreen = ({ onFinish }) => {
   });
   const { field, fieldState } = useController({ control, name: 'postalCode' });
   const lookup = usePostalLookup(field.value);
+  const isCompact = useIsCompactHeight();
   const scrollRef = useRef(null);
 
   // On a short screen, the line that appears under the field would be behind the footer.
@@ -99,7 +100,7 @@ export const LocationStepScreen = ({ onFinish }) => {
       }
     >
       <OnboardingTitle stepName="location" />
-      <NeighborhoodIllustration />
+      {!isCompact && <NeighborhoodIllustration />}
       <LocationPermission />
       <View onLayout={revealLookupResult}>
         <PostalCodeField
