@@ -19,6 +19,7 @@ export const ConsentStep = ({ notice, isLoading, onConsent }) => {
   const { t } = useTranslation('cards');
   const navigation = useNavigation();
   const { isWriteDisabled, disabledMessage } = useWriteGuard();
+  // On a short screen the consent and its button come first, so that they are in view.
   const isCompact = useIsCompactHeight();
   const [hasConsent, setHasConsent] = useState(false);
 
@@ -30,7 +31,7 @@ export const ConsentStep = ({ notice, isLoading, onConsent }) => {
           <SecureCardIllustration />
         </View>
       )}
-      <CardFacts />
+      {!isCompact && <CardFacts />}
       <View style={styles.actions}>
         <Card>
           <Checkbox
@@ -56,13 +57,14 @@ export const ConsentStep = ({ notice, isLoading, onConsent }) => {
           onPress={onConsent}
         />
       </View>
+      {isCompact && <CardFacts />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   illustration: { flexGrow: 1, justifyContent: 'center' },
-  actions: { gap: spacing.md, marginTop: 'auto' },
+  actions: { gap: spacing.md },
   termsLink: {
     alignSelf: 'flex-start',
     marginTop: -spacing.md,

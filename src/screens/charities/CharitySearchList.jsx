@@ -13,15 +13,17 @@ import {
 } from '../../components/common';
 import { useCharitySearch } from '../../hooks/useCharities';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
-import { spacing } from '../../theme';
+import { spacing, useIsCompactHeight } from '../../theme';
 
 const MAX_QUERY_LENGTH = 200;
 
 const SearchPlaceholder = ({ searchQuery }) => {
   const { t } = useTranslation('charities');
+  const isCompact = useIsCompactHeight();
   if (searchQuery.isError) {
     return (
       <ErrorState
+        hasIllustration={!isCompact}
         title={t('search.loadFailed')}
         onRetry={searchQuery.refetch}
       />
