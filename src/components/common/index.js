@@ -36,6 +36,7 @@ export { PickerChip, PickerField } from './Picker';
 export { ProgressBar } from './ProgressBar';
 export { PromptCard } from './PromptCard';
 export { RadioIndicator } from './RadioIndicator';
+export { RecyclingList } from './RecyclingList';
 export { FocusedStatusBar, Screen, useScreenInsets } from './Screen';
 export { ScrollArea } from './ScrollArea';
 export { Section, SectionHeader } from './Section';

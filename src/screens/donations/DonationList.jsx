@@ -1,15 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListGroupRow, SectionHeader } from '../../components/common';
+import {
+  ListGroupRow,
+  RecyclingList,
+  SectionHeader,
+} from '../../components/common';
 import { DonationListItem } from '../../components/donations/DonationListItem';
 import { spacing } from '../../theme';
 import { formatMonth, formatMonthYear } from '../../utils/dates';
 import { formatMoney } from '../../utils/numbers';
 import { buildListRows } from './listRows';
-
-// A filter replaces every row, so there is no earlier row for the list to hold in position.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 export const DonationList = ({
   donations,
@@ -40,13 +40,12 @@ export const DonationList = ({
     );
 
   return (
-    <FlashList
+    <RecyclingList
       testID="donation-list"
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={styles.content}
       {...listProps}
     />

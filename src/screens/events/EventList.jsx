@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { loadNextPage } from '../../api/pagination';
@@ -7,6 +6,7 @@ import {
   MultiplierBadge,
   NextPageFooter,
   Notice,
+  RecyclingList,
   useScreenInsets,
 } from '../../components/common';
 import { EVENT_RADIUS_KM } from '../../hooks/useEvents';
@@ -23,7 +23,7 @@ export const EventList = ({ eventsQuery, isFollowedOnly, onOpenEvent }) => {
   const hasOrigin = eventsQuery.data.some(event => event.distanceKm !== null);
 
   return (
-    <FlashList
+    <RecyclingList
       data={buildEventRows(eventsQuery.data)}
       keyExtractor={row => row.event.id}
       renderItem={({ item }) => (
@@ -51,7 +51,6 @@ export const EventList = ({ eventsQuery, isFollowedOnly, onOpenEvent }) => {
       onEndReached={() => loadNextPage(eventsQuery)}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

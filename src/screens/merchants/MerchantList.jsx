@@ -1,9 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { loadNextPage } from '../../api/pagination';
-import { NextPageFooter } from '../../components/common';
+import { NextPageFooter, RecyclingList } from '../../components/common';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../theme';
 import { MerchantListItem } from './MerchantListItem';
@@ -14,7 +13,7 @@ export const MerchantList = ({ listQuery, onOpenMerchant }) => {
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="merchant-list"
       data={listQuery.data.merchants}
@@ -26,7 +25,6 @@ export const MerchantList = ({ listQuery, onOpenMerchant }) => {
       onEndReached={() => loadNextPage(listQuery)}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

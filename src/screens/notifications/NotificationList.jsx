@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { loadNextPage } from '../../api/pagination';
 import {
   ListGroupRow,
   NextPageFooter,
+  RecyclingList,
   SectionHeader,
   useScreenInsets,
 } from '../../components/common';
@@ -88,13 +88,11 @@ export const NotificationList = ({ query, header }) => {
     );
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => (row.notification ? 'notification' : 'header')}
-      // The default would keep a new notification above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadNextPage(query)}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
