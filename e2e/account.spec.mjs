@@ -6,9 +6,7 @@ test('check 12: deleting the account blocks sign-in, detaches the card and keeps
   api,
   openApp,
 }) => {
-  const supporter = await api.createSupporter();
-  const card = await api.linkCard(supporter);
-  const merchant = await api.createMerchant({ rateBps: 300 });
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   await api.feedPurchase({ merchant, card, amountCents: 4000 });
   await openApp(supporter, '/account');
 

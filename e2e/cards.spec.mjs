@@ -46,9 +46,7 @@ test('check 7: a purchase on a removed card creates no donation', async ({
   api,
   openApp,
 }) => {
-  const supporter = await api.createSupporter();
-  const card = await api.linkCard(supporter);
-  const merchant = await api.createMerchant();
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   await openApp(supporter, '/cards');
   await page.getByRole('button', { name: /^Remove Visa/ }).click();
   await page.getByRole('button', { name: 'Remove card' }).click();

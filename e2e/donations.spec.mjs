@@ -1,14 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './helpers/test.mjs';
 
-/** A supporter with a card, and a 3% merchant. */
-async function createScenario(api) {
-  const supporter = await api.createSupporter();
-  const card = await api.linkCard(supporter);
-  const merchant = await api.createMerchant({ rateBps: 300 });
-  return { supporter, card, merchant };
-}
-
 const getDonationRows = page =>
   page.getByTestId('donation-list').getByRole('button', { name: /spent on/ });
 
@@ -17,7 +9,7 @@ test('check 4: a 40.00 purchase at 3% shows 1.20 pending for the active charity'
   api,
   openApp,
 }) => {
-  const { supporter, card, merchant } = await createScenario(api);
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
 
   await api.feedPurchase({ merchant, card, amountCents: 4000 });
   await openApp(supporter, '/donations');
@@ -33,7 +25,7 @@ test('check 5: a 10.00 purchase on a double day at 3% shows 0.50 with the 2× fl
   api,
   openApp,
 }) => {
-  const { supporter, card, merchant } = await createScenario(api);
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   await api.createEvent(merchant);
   // The merchant's date may change before the purchase.
   await api.createEvent(merchant, { dayOffset: 1 });
@@ -50,7 +42,7 @@ test('check 11: a resent feedRef creates no second donation', async ({
   api,
   openApp,
 }) => {
-  const { supporter, card, merchant } = await createScenario(api);
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   const purchase = {
     merchant,
     card,
@@ -71,7 +63,7 @@ test('Home, Donations and Account show the same total after refunds', async ({
   api,
   openApp,
 }) => {
-  const { supporter, card, merchant } = await createScenario(api);
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   await api.feedPurchase({ merchant, card, amountCents: 4000 });
   await api.feedPurchase({
     merchant,
@@ -103,7 +95,7 @@ test('the exported CSV holds the donation and its byte order mark', async ({
   api,
   openApp,
 }) => {
-  const { supporter, card, merchant } = await createScenario(api);
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   await api.feedPurchase({ merchant, card, amountCents: 4000 });
   await openApp(supporter, '/donations');
 
@@ -122,7 +114,7 @@ test('tapping a month in the chart shows its total', async ({
   api,
   openApp,
 }) => {
-  const { supporter, card, merchant } = await createScenario(api);
+  const { supporter, card, merchant } = await api.createCardholderAndMerchant();
   await api.feedPurchase({ merchant, card });
   await openApp(supporter, '/donations');
   const emptyMonth = page.getByRole('img', { name: /no donations/ }).nth(5);

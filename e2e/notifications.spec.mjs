@@ -23,9 +23,8 @@ const test = baseTest.extend({
   /** Opens `path` as a new supporter, waits for the stream, and returns what a purchase needs. */
   openStreamingApp: ({ page, api, openApp }, provide) =>
     provide(async path => {
-      const supporter = await api.createSupporter();
-      const card = await api.linkCard(supporter);
-      const merchant = await api.createMerchant({ rateBps: 300 });
+      const { supporter, card, merchant } =
+        await api.createCardholderAndMerchant();
       await Promise.all([
         page.waitForResponse(/\/notifications\/stream/),
         openApp(supporter, path),

@@ -41,7 +41,7 @@ test('lists an added charity when the refetch times out', async () => {
   expect(await screen.findByText('3 of 10')).toBeVisible();
 });
 
-test('shows the second name that tells chapters apart', async () => {
+test('shows the alternate name of a chapter', async () => {
   const server = createInMemoryServer({
     charityDirectory: [
       buildCharity({

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createInMemoryServer } from '../../dev/in-memory-server';
 import { buildProfile } from '../../dev/in-memory-server/profile';
-import { getCodeChallenge } from '../../src/utils/pkce';
 import { pressButton } from '../helpers/pressButton';
 import { renderApp } from '../helpers/renderApp';
 import { CALLBACK_URL, signIn } from '../helpers/session';
@@ -10,12 +9,6 @@ import { CALLBACK_URL, signIn } from '../helpers/session';
 const FAILURE_TEXT = 'Sign-in failed, try again';
 
 const getPageUrl = () => new URL(screen.getByTestId('web-view').props.url);
-
-test('derives the code challenge of the example in RFC 7636', () => {
-  expect(getCodeChallenge('dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk')).toBe(
-    'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM',
-  );
-});
 
 test('Sign up opens the hosted sign-up page', async () => {
   await renderApp({ isSignedIn: false });

@@ -10,6 +10,7 @@ import {
   buildMerchant,
   getFixtureDate,
 } from '../../dev/in-memory-server/merchantFixtures';
+import { reopenApp } from '../helpers/appState';
 import { pressButton } from '../helpers/pressButton';
 import { goOffline, renderApp } from '../helpers/renderApp';
 import { selectOption } from '../helpers/selectOption';
@@ -21,6 +22,9 @@ const buildManyMerchants = count =>
   Array.from({ length: count }, (_, index) =>
     buildMerchant({ id: String(index + 1), name: `Shop ${index + 1}` }),
   );
+
+const findListCell = element =>
+  element.props.onLayout ? element : findListCell(element.parent);
 
 test("a row shows the merchant's category, distance and rate", async () => {
   await renderMerchants({ merchants: [buildMerchant()] });
@@ -78,6 +82,20 @@ test('typing a name filters the list', async () => {
   expect(screen.getByText('Rye & Wren Bakery')).toBeVisible();
 });
 
+test('ignores a late layout event of a row that a refresh removed', async () => {
+  const { server } = await renderMerchants();
+  const { onLayout } = findListCell(
+    await screen.findByText('Spokewell Cycles'),
+  ).props;
+  server.state.merchants.pop();
+  await reopenApp();
+  await screen.findByText(/^2 nearby/);
+
+  expect(() =>
+    onLayout({ nativeEvent: { layout: { width: 390, height: 80 } } }),
+  ).not.toThrow();
+});
+
 test('the radius picker changes the radius', async () => {
   await renderMerchants({ merchants: [buildMerchant({ distanceKm: 40 })] });
 
@@ -131,7 +149,7 @@ test('the map says when it could load only the first page', async () => {
   expect(await screen.findByText('Showing only the nearest 50.')).toBeVisible();
 });
 
-test('the map collapses the filters until they are asked for', async () => {
+test('the map collapses the filters until Filters is pressed', async () => {
   await renderMerchants();
   await userEvent.press(await screen.findByRole('radio', { name: 'Map' }));
   expect(screen.queryByLabelText('Search merchants')).toBeNull();

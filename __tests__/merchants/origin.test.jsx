@@ -106,7 +106,7 @@ test('a permission allowed in the settings applies on return', async () => {
   expect(await screen.findByText('Near your location')).toBeVisible();
 });
 
-test("the settings stay on offer when Android's check reports blocked as denied", async () => {
+test("keeps the link to the settings when Android's check reports blocked as denied", async () => {
   const { platform } = await renderMerchants({
     requestResult: 'blocked',
     postalCode: null,

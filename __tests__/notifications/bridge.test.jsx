@@ -45,11 +45,19 @@ test('adds a muted donation to the open inbox without a banner', async () => {
   expect(screen.getAllByText('You raised $7.77').length).toBe(1);
 });
 
-test('closes the stream in the background and reopens it on return', async () => {
+test('closes the stream in the background', async () => {
   const { push } = await renderConnectedApp();
 
   await setAppState('background');
+
   await waitFor(() => expect(push.streams.size).toBe(0));
+});
+
+test('reopens the stream on return to the foreground', async () => {
+  const { push } = await renderConnectedApp();
+  await setAppState('background');
+  await waitFor(() => expect(push.streams.size).toBe(0));
+
   await setAppState('active');
 
   await waitFor(() => expect(push.streams.size).toBe(1));

@@ -34,7 +34,7 @@ const createPhone = async ({ state, permission } = {}) => {
 const streamNotification = async (push, notification) => {
   const listener = jest.fn();
   push.onMessage(listener);
-  push.connect(CREDENTIALS);
+  push.connectStream(CREDENTIALS);
   await waitFor(() => expect(push.streams.size).toBe(1));
   await push.emitMessage(notification);
   return listener.mock.lastCall[0];
@@ -144,7 +144,7 @@ test('discards a poll that was in flight at sign-out', async () => {
   phone.addNotification();
   phone.server.overrideRoute('GET /notifications/reminders', async () => {
     await fakeTokenStore.clearCredentials();
-    await phone.push.clear();
+    await phone.push.clearDeliveryState();
     return [200, { items: [buildReminder()] }];
   });
 

@@ -126,20 +126,32 @@ test.each([
   expect(listener.mock.calls).toEqual([[{ path: '/cards' }]]);
 });
 
-test("distinguishes Android's denied status before and after the request", async () => {
+test("reports Android's denied status as undetermined before the first request", async () => {
   const { push } = await startPushService();
   checkNotifications.mockResolvedValue({ status: 'denied' });
 
   expect(await push.getPermissionStatus()).toBe('undetermined');
+});
+
+test("reports Android's denied status as denied after a request", async () => {
+  const { push } = await startPushService();
+  checkNotifications.mockResolvedValue({ status: 'denied' });
+
   expect(await push.requestPermission()).toBe('denied');
 });
 
-test('keeps its token until it is cleared', async () => {
+test('returns the same token on each call', async () => {
   const { push } = await startPushService();
   const token = await push.getToken();
-  expect(await push.getToken()).toBe(token);
 
-  await push.clear();
+  expect(await push.getToken()).toBe(token);
+});
+
+test('creates a new token after its state is cleared', async () => {
+  const { push } = await startPushService();
+  const token = await push.getToken();
+
+  await push.clearDeliveryState();
 
   expect(await push.getToken()).not.toBe(token);
 });

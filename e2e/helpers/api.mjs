@@ -140,6 +140,14 @@ export class ApiClient {
     return { ...card, cardNumber };
   }
 
+  /** Creates a supporter with a linked card, and a merchant that donates 3%. */
+  async createCardholderAndMerchant() {
+    const supporter = await this.createSupporter();
+    const card = await this.linkCard(supporter);
+    const merchant = await this.createMerchant({ rateBps: 300 });
+    return { supporter, card, merchant };
+  }
+
   /** Returns the import report. */
   feedPurchase({ merchant, card, ...fields }) {
     const purchase = {

@@ -6,7 +6,7 @@ export const CURSOR_PAGINATION = {
 
 export const getPageItems = data => data?.pages.flatMap(page => page.items);
 
-/** For a list's onEndReached. It restarts no request in flight, and leaves a failed page to its retry button. */
+/** Handles a list's onEndReached. Does nothing while a page is loading, or after one has failed. */
 export const loadNextPage = query => {
   if (query.hasNextPage && !query.isFetchNextPageError) {
     query.fetchNextPage({ cancelRefetch: false });

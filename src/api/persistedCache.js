@@ -11,7 +11,7 @@ const MAX_PAGE_COUNT = 4;
 /** The cache is one AsyncStorage row, and Android cannot read a row above 2 MB. */
 const MAX_CHARACTER_COUNT = 900_000;
 
-const hasSearchText = queryKey => queryKey.some(part => part?.query);
+const hasSearchText = queryKey => queryKey.some(keyPart => keyPart?.query);
 
 const shouldDehydrateQuery = query =>
   !hasSearchText(query.queryKey) &&

@@ -4,7 +4,7 @@ import { PERSISTED_QUERY_KEYS } from './queryKeys';
 const STALE_TIME_MS = 30_000;
 const RECOVERY_INTERVAL_MS = 10_000;
 
-/** After a timeout no reconnect event follows, so saved data polls until a refresh succeeds. */
+/** No reconnect event follows a timeout, so a query with saved data polls until a refetch succeeds. */
 const getRefetchInterval = ({ state }) =>
   state.data !== undefined && state.error?.isConnectionError
     ? RECOVERY_INTERVAL_MS

@@ -24,7 +24,7 @@ export const createSession = ({ platform, credentials, onSignOut }) => {
     abortController.abort();
     onSignOut();
     await Promise.allSettled([
-      tokenStore.clearCredentials().finally(push.clear),
+      tokenStore.clearCredentials().finally(push.clearDeliveryState),
       clearPersistedCache(),
       share.deleteSharedFiles(),
     ]);

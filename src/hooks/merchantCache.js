@@ -1,9 +1,10 @@
 import { queryKeys } from '../api/queryKeys';
 
-// The data of each of these queries is a list of pages, one page or one merchant.
+// The data of each query is a list of pages, one page or one merchant. A name search has no rates.
 const MERCHANT_QUERIES = {
   queryKey: queryKeys.merchants.all,
-  predicate: query => query.state.data !== undefined,
+  predicate: ({ queryKey, state }) =>
+    !queryKey.includes('search') && state.data !== undefined,
 };
 
 const listMerchants = data =>
@@ -41,4 +42,9 @@ export const updateCachedMerchant = (queryClient, merchantId, fields) => {
       { updatedAt: state.dataUpdatedAt },
     );
   }
+};
+
+export const invalidateMerchantsAndEvents = queryClient => {
+  queryClient.invalidateQueries({ queryKey: queryKeys.merchants.all });
+  queryClient.invalidateQueries({ queryKey: queryKeys.events.all });
 };

@@ -8,7 +8,7 @@ import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
 import { fetchEvents } from '../services/events';
 import { countDaysUntil } from '../utils/merchantDates';
-import { useCoordinatesLoader } from './useOrigin';
+import { useCoordinatesLoader } from './useCoordinates';
 import { useProfile } from './useProfile';
 
 export const EVENT_RADIUS_KM = 50;
@@ -21,7 +21,7 @@ const selectEvents = page => removePastEvents(page.items);
 
 const selectPagedEvents = data => removePastEvents(getPageItems(data));
 
-/** The first page of followed merchants' events, soonest first. It does not wait for a location fix. */
+/** The first page of followed merchants' events, soonest first. It needs no coordinates. */
 export const useFollowedEvents = () => {
   const { httpClient } = useSession();
   return useQuery({

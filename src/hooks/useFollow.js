@@ -3,7 +3,10 @@ import { queryKeys } from '../api/queryKeys';
 import { useSession } from '../context/SessionContext';
 import { followMerchant, unfollowMerchant } from '../services/merchants';
 import { showErrorToast } from '../utils/toast';
-import { updateCachedMerchant } from './merchantCache';
+import {
+  invalidateMerchantsAndEvents,
+  updateCachedMerchant,
+} from './merchantCache';
 
 /**
  * `isFollowed` is the requested state while a request is pending. The cache gets
@@ -23,8 +26,7 @@ export const useFollow = merchant => {
     onSuccess: async (_result, isFollowed) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.merchants.all });
       updateCachedMerchant(queryClient, merchant.id, { isFollowed });
-      queryClient.invalidateQueries({ queryKey: queryKeys.merchants.all });
-      queryClient.invalidateQueries({ queryKey: queryKeys.events.all });
+      invalidateMerchantsAndEvents(queryClient);
       queryClient.invalidateQueries({ queryKey: queryKeys.profile });
       queryClient.invalidateQueries({ queryKey: queryKeys.reminders });
     },

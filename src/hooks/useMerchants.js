@@ -15,7 +15,7 @@ import {
 } from '../services/merchants';
 import { expireDoubleDay } from '../utils/merchantDates';
 import { findCachedMerchant } from './merchantCache';
-import { useCoordinatesLoader } from './useOrigin';
+import { useCoordinatesLoader } from './useCoordinates';
 
 export const DEFAULT_MERCHANT_FILTERS = { radiusKm: 10, followed: false };
 

@@ -9,6 +9,7 @@ import {
   updateProfile,
 } from '../services/profile';
 import { showSuccessToast } from '../utils/toast';
+import { invalidateMerchantsAndEvents } from './merchantCache';
 
 export const useProfile = () => {
   const { httpClient } = useSession();
@@ -28,8 +29,7 @@ export const useUpdateProfile = () => {
       await queryClient.cancelQueries({ queryKey: queryKeys.profile });
       queryClient.setQueryData(queryKeys.profile, profile);
       if ('postalCode' in changes) {
-        queryClient.invalidateQueries({ queryKey: queryKeys.merchants.all });
-        queryClient.invalidateQueries({ queryKey: queryKeys.events.all });
+        invalidateMerchantsAndEvents(queryClient);
       }
     },
   });

@@ -27,7 +27,7 @@ export const usePushConnection = () => {
   const isInBackground = useIsInBackground();
   const canConnect = !isOffline && !isInBackground;
 
-  // A query and not a mutation, because its retries stop at sign-out.
+  // Registration is a query because a query's retries stop on unmount, and a mutation's do not.
   const { isSuccess: isRegistered } = useQuery({
     queryKey: queryKeys.pushRegistration,
     queryFn: async () => {
@@ -48,6 +48,6 @@ export const usePushConnection = () => {
     // The refetch gets the same 401, which signs the supporter out.
     const onUnauthorized = () =>
       queryClient.refetchQueries({ queryKey: queryKeys.profile });
-    return push.connect({ token, userId, onUnauthorized });
+    return push.connectStream({ token, userId, onUnauthorized });
   }, [isRegistered, canConnect, push, queryClient, token, userId]);
 };

@@ -6,7 +6,7 @@ import { usePlatform } from '../context/PlatformContext';
 import { showInfoToast, showSuccessToast } from '../utils/toast';
 import { useOpenNotification } from './useOpenNotification';
 
-// A reconnection delivers its backlog at once; one refetch serves all of it.
+// A reconnection delivers several notifications at once, and one refetch covers them all.
 const REFRESH_DEBOUNCE_MS = 50;
 
 const STALE_KEYS_BY_TYPE = {

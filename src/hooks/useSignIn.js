@@ -16,7 +16,7 @@ export const useSignIn = ({ page, onFailure }) => {
   const { apiUrl } = usePlatform();
   const startSession = useStartSession();
   const [codeVerifier] = useState(createCodeVerifier);
-  // A WebView reports one URL several times, and the code is single-use; state removes the repeats.
+  // A WebView reports one URL several times. Keeping the single-use code in state exchanges it once.
   const [code, setCode] = useState(null);
 
   const exchangeCode = useEffectEvent(async signal => {

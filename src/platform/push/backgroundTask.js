@@ -14,7 +14,7 @@ export const registerBackgroundTask = task => {
   const finishTask = taskId => BackgroundFetch.finish(taskId);
 
   const runTask = async taskId => {
-    // The next run repeats a failed one; the OS throttles an app that does not finish.
+    // The OS throttles an app that does not call finish, so a failure is ignored until the next run.
     await task().catch(() => {});
     finishTask(taskId);
   };

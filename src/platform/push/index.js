@@ -25,7 +25,7 @@ export const createPushService = ({ apiUrl, tokenStore }) => {
       const httpClient = createHttpClient({
         apiUrl,
         token,
-        onUnauthorized: pushService.clear,
+        onUnauthorized: pushService.clearDeliveryState,
       });
       await pushService.pollServer({ httpClient, userId });
     }

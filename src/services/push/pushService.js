@@ -4,8 +4,15 @@ import { buildAlert, getDoubleDayId, shouldAlert } from './alerts';
 import { createDeliveryStore } from './deliveryStore';
 import { reconcileReminders } from './reminders';
 
-// After a long gap, older notifications wait in the inbox instead of filling the lock screen.
+// The maximum number of alerts from one poll. Older notifications appear only in the inbox.
 const POLL_LIMIT = 20;
+
+const getLatestId = notifications => Number(notifications[0]?.id ?? 0);
+
+/** The server removes a double day from `reminders` on cancellation, unfollow or opt-out. */
+const isWithdrawn = (notification, reminders) =>
+  notification.type === 'double_day' &&
+  !reminders.map(getDoubleDayId).includes(getDoubleDayId(notification));
 
 /**
  * The PushService, without its native modules: `notifier` shows and schedules
@@ -18,7 +25,7 @@ export const buildPushService = ({ tokenStore, notifier, openStream }) => {
   const isPermitted = async () =>
     (await notifier.getPermissionStatus()) === 'granted';
 
-  /** With no vendor to issue one, the token is random and lasts until sign-out. */
+  /** There is no push vendor, so the token is a random value that is kept until sign-out. */
   const getToken = async () => {
     const { userId } = await tokenStore.readCredentials();
     const state = await store.updateState(userId, ({ pushToken }) => ({
@@ -38,24 +45,25 @@ export const buildPushService = ({ tokenStore, notifier, openStream }) => {
   const receiveNotification = (userId, notification) =>
     store.updateState(userId, ({ lastId = 0, reminderTimes }) => {
       const id = Number(notification.id);
-      const isAlerted = id > lastId && shouldAlert(notification, reminderTimes);
-      const alert = isAlerted ? buildAlert(notification) : null;
+      const isAlertDue =
+        id > lastId && shouldAlert(notification, reminderTimes);
+      const alert = isAlertDue ? buildAlert(notification) : null;
       messageListeners.forEach(listener => listener({ notification, alert }));
       return { lastId: Math.max(id, lastId) };
     });
 
-  /** Stores the id after which this phone alerts. Call before `connect`. */
+  /** Stores `lastId`: only a notification with a greater id causes an alert. Call before `connectStream`. */
   const initializeCursor = async ({ httpClient, userId }) => {
     const { items } = await fetchNotifications(httpClient, { limit: 1 });
     const latestId = getLatestId(items);
-    // Notifications from before sign-in are not alerted, and a restored database may reuse ids.
+    // The default skips notifications from before sign-in. Math.min handles a restored database that reuses ids.
     await store.updateState(userId, ({ lastId = latestId }) => ({
       lastId: Math.min(lastId, latestId),
     }));
   };
 
   /** Streams to the `onMessage` listeners. Returns the function that disconnects. */
-  const connect = ({ token, userId, onUnauthorized }) => {
+  const connectStream = ({ token, userId, onUnauthorized }) => {
     const pendingStream = store.readState(userId).then(({ lastId }) =>
       openStream({
         token,
@@ -105,7 +113,8 @@ export const buildPushService = ({ tokenStore, notifier, openStream }) => {
   };
 
   /** Call after the credentials are removed, so that a request in flight schedules nothing. */
-  const clear = () => store.clearState().finally(notifier.cancelAllAlerts);
+  const clearDeliveryState = () =>
+    store.clearState().finally(notifier.cancelAllAlerts);
 
   return {
     getPermissionStatus: notifier.getPermissionStatus,
@@ -115,15 +124,9 @@ export const buildPushService = ({ tokenStore, notifier, openStream }) => {
     getToken,
     onMessage,
     initializeCursor,
-    connect,
+    connectStream,
     scheduleReminders,
     pollServer,
-    clear,
+    clearDeliveryState,
   };
 };
-
-const getLatestId = notifications => Number(notifications[0]?.id ?? 0);
-
-const isWithdrawn = (notification, reminders) =>
-  notification.type === 'double_day' &&
-  !reminders.map(getDoubleDayId).includes(getDoubleDayId(notification));

@@ -1,6 +1,6 @@
 import { buildAlert, getDoubleDayId } from './alerts';
 
-// A shown reminder is remembered until its date has passed in every time zone.
+// A shown reminder stays in reminderTimes until its date has passed in every time zone.
 const SHOWN_RETENTION_MS = 48 * 60 * 60 * 1000;
 
 /**

@@ -18,22 +18,22 @@ export const openNotificationStream = ({
   // Jitter spreads the reconnections after a server restart.
   const retryDelayMs = RETRY_DELAY_MS * (1 + Math.random());
   let lastId = afterId;
-  let source;
-  let timer;
+  let eventSource;
+  let timeoutId;
 
-  const close = () => {
-    clearTimeout(timer);
-    source?.close();
+  const closeStream = () => {
+    clearTimeout(timeoutId);
+    eventSource?.close();
   };
 
   const reconnectAfter = delayMs => {
-    clearTimeout(timer);
-    timer = setTimeout(connect, delayMs);
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(openStream, delayMs);
   };
 
-  const connect = () => {
-    close();
-    source = new EventSource(
+  const openStream = () => {
+    closeStream();
+    eventSource = new EventSource(
       `${apiUrl}/notifications/stream?includeMuted=true&afterId=${lastId}`,
       {
         headers: { Authorization: `Bearer ${token}` },
@@ -42,11 +42,11 @@ export const openNotificationStream = ({
         timeoutBeforeConnection: 0,
       },
     );
-    source.addEventListener('message', event => {
+    eventSource.addEventListener('message', event => {
       lastId = event.lastEventId;
       onNotification(JSON.parse(event.data));
     });
-    source.addEventListener('error', event => {
+    eventSource.addEventListener('error', event => {
       // The library reconnects after a response ends, but not after a network error.
       reconnectAfter(retryDelayMs);
       if (event.xhrStatus === 401) {
@@ -56,6 +56,6 @@ export const openNotificationStream = ({
     reconnectAfter(MAX_CONNECTION_AGE_MS);
   };
 
-  connect();
-  return close;
+  openStream();
+  return closeStream;
 };
