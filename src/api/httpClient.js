@@ -4,7 +4,7 @@ import { i18n } from '../i18n';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A refusal from the server or a failed connection. `message` is text for the supporter. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ code, message, status }) {
     super(message);
     this.name = 'ApiError';
