@@ -10,6 +10,11 @@ const INFLATE_TOTAL = 'total_cents = 121, donation_cents = 121';
 
 const CORRUPTIONS = [
   ['transactions', 'amount_cents = 4001', ['donation_matches_transaction']],
+  [
+    'transactions',
+    "id = DEFAULT, unqualified_reason = 'below_minimum'",
+    ['donation_matches_transaction'],
+  ],
   ['donations', "status = 'confirmed'", ['status_matches_payments']],
   [
     'donations',

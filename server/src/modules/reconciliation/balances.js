@@ -4,8 +4,8 @@ import { buildPage, decodeCursor } from '../../lib/pagination.js';
 import { PAYMENT_STATUS_SQL } from '../settlements/sql.js';
 
 /**
- * The books have two sides. `amountsSql` returns (party_id, account, cents),
- * and each of `figures` is the sum of some accounts.
+ * Balances are reported for merchants and for charities. For each side, `amountsSql`
+ * returns (party_id, account, cents), and `figures` lists the accounts that each field sums.
  */
 export const MERCHANT_SIDE = {
   partyName: 'merchant',

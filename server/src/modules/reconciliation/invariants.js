@@ -1,6 +1,6 @@
 /**
  * Each `sql` compares tables that are written independently, and returns the
- * id of every row of `table` that violates the invariant. It runs as it is in psql.
+ * id of every row of `table` that violates the invariant. It also runs in psql.
  */
 export const INVARIANTS = [
   {
@@ -9,12 +9,15 @@ export const INVARIANTS = [
       'Each qualifying purchase, and no other, has a donation with its merchant, date and amounts',
     table: 'transactions',
     sql: `
-      SELECT t.id FROM transactions t
-      LEFT JOIN donations d ON d.transaction_id = t.id
-      WHERE (t.unqualified_reason IS NULL) <> (d.id IS NOT NULL)
-        OR (t.merchant_id, t.local_date, t.amount_cents, t.refunded_cents)
-          <> (d.merchant_id, d.local_date, d.purchase_cents, d.refunded_cents)
-        OR t.is_voided AND d.net_donation_cents <> 0`,
+      SELECT coalesce(purchase.id, donation.transaction_id) AS id FROM transactions AS purchase
+      FULL JOIN donations AS donation ON donation.transaction_id = purchase.id
+      WHERE purchase.id IS NULL
+        OR (purchase.unqualified_reason IS NULL) <> (donation.id IS NOT NULL)
+        OR purchase.merchant_id <> donation.merchant_id
+        OR purchase.local_date <> donation.local_date
+        OR purchase.amount_cents <> donation.purchase_cents
+        OR purchase.refunded_cents <> donation.refunded_cents
+        OR (purchase.is_voided AND donation.net_donation_cents <> 0)`,
   },
   {
     invariant: 'ledger_matches_donation',
@@ -27,7 +30,7 @@ export const INVARIANTS = [
         SELECT donation_id AS id, merchant_id, charity_id, sum(amount_cents) AS net_cents,
           sum(amount_cents) FILTER (WHERE kind = 'donation') AS first_cents
         FROM ledger_entries GROUP BY donation_id, merchant_id, charity_id
-      ) entries USING (id, merchant_id, charity_id)
+      ) AS entries USING (id, merchant_id, charity_id)
       WHERE (donation_cents, net_donation_cents) IS DISTINCT FROM (first_cents, net_cents)`,
   },
   {
@@ -41,7 +44,7 @@ export const INVARIANTS = [
           sum(net_donation_cents) AS net_cents,
           count(*) FILTER (WHERE status <> 'reversed') AS row_count
         FROM donations GROUP BY 1, 2
-      ) recorded USING (charity_id, year)
+      ) AS recorded USING (charity_id, year)
       WHERE coalesce(total_cents, 0) <> coalesce(net_cents, 0)
         OR coalesce(donation_count, 0) <> coalesce(row_count, 0)`,
   },
@@ -58,7 +61,7 @@ export const INVARIANTS = [
         UNION ALL
         SELECT id, (SELECT sum(amount_cents) FROM list_unbilled_entries(merchants.id))
         FROM merchants
-      ) amounts
+      ) AS amounts
       GROUP BY id HAVING sum(cents) <> 0`,
   },
   {
@@ -70,7 +73,7 @@ export const INVARIANTS = [
       FULL JOIN (
         SELECT settlement_id AS id, merchant_id, sum(amount_cents) AS cents, count(*) AS row_count
         FROM settlement_entries JOIN ledger_entries ON id = entry_id GROUP BY 1, 2
-      ) entries USING (id, merchant_id)
+      ) AS entries USING (id, merchant_id)
       WHERE (total_cents, entry_count) IS DISTINCT FROM (cents, row_count)`,
   },
   {
@@ -81,13 +84,13 @@ export const INVARIANTS = [
     sql: `
       SELECT DISTINCT id FROM payouts
       FULL JOIN (
-        SELECT link.payout_id AS id, charity_id, sum(amount_cents) AS cents,
+        SELECT payout_entries.payout_id AS id, charity_id, sum(amount_cents) AS cents,
           count(*) FILTER (WHERE is_collected) AS row_count
-        FROM payout_entries link
+        FROM payout_entries
         JOIN ledger_entries ON id = entry_id
         JOIN donation_progress USING (donation_id)
         GROUP BY 1, 2
-      ) entries USING (id, charity_id)
+      ) AS entries USING (id, charity_id)
       WHERE (total_cents, entry_count) IS DISTINCT FROM (cents, row_count)`,
   },
   {
@@ -95,11 +98,11 @@ export const INVARIANTS = [
     description: "A payout batch's total and status equal those of its payouts",
     table: 'payout_batches',
     sql: `
-      SELECT b.id FROM payout_batches b
-      LEFT JOIN payouts p ON p.batch_id = b.id
-      GROUP BY b.id
-      HAVING (b.total_cents, b.payout_count, b.paid_at IS NULL)
-        IS DISTINCT FROM (sum(p.total_cents), count(p.id), bool_or(p.paid_at IS NULL))`,
+      SELECT batch.id FROM payout_batches AS batch
+      LEFT JOIN payouts ON payouts.batch_id = batch.id
+      GROUP BY batch.id
+      HAVING (batch.total_cents, batch.payout_count, batch.paid_at IS NULL) IS DISTINCT FROM
+        (sum(payouts.total_cents), count(payouts.id), bool_or(payouts.paid_at IS NULL))`,
   },
   {
     invariant: 'status_matches_payments',

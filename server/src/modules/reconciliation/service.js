@@ -9,7 +9,7 @@ export function getReconciliation({ pool }) {
   return runInTransaction(
     pool,
     async client => {
-      const violations = await findViolations(client);
+      const violations = await listViolations(client);
       return {
         isBalanced: violations.length === 0,
         ...(await getTotalBalance(client, MERCHANT_SIDE)),
@@ -21,7 +21,7 @@ export function getReconciliation({ pool }) {
   );
 }
 
-async function findViolations(client) {
+async function listViolations(client) {
   const violations = [];
   for (const { sql, ...invariant } of INVARIANTS) {
     const rows = await queryRows(
