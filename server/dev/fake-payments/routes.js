@@ -5,7 +5,7 @@ import { getSetupId } from '../../src/modules/cards/setup-service.js';
 import { acceptForms, serveDirectory } from '../../src/plugins/hosted-pages.js';
 import { FORM_PATH } from './provider.js';
 
-const NewPaymentMethod = Type.Object({
+const CreatePaymentMethodBody = Type.Object({
   setupId: Type.String(),
   cardNumber: Type.String(),
   expMonth: Type.Integer({ minimum: 1, maximum: 12 }),
@@ -53,7 +53,7 @@ const FIELDS = {
 export async function registerFakePaymentRoutes(app) {
   app.post(
     '/dev/payment-methods',
-    { schema: { hide: true, body: NewPaymentMethod } },
+    { schema: { hide: true, body: CreatePaymentMethodBody } },
     async (request, reply) => {
       const id = app.paymentProvider.confirmSetup(request.body);
       return reply.code(201).send({ id });

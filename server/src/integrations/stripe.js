@@ -66,7 +66,7 @@ export function createStripePaymentProvider({ secretKey }, clientOptions) {
       try {
         await stripe.paymentMethods.detach(paymentMethodId);
       } catch (error) {
-        // Stripe's refusal of a second detach has no error code, so the state decides.
+        // Stripe's refusal of a second detach has no error code, so the card's state is read instead.
         const isDetached =
           error instanceof Stripe.errors.StripeInvalidRequestError &&
           !(await findCard(paymentMethodId))?.customerId;

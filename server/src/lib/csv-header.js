@@ -17,7 +17,9 @@ export function normalizeLabel(label) {
 export function findHeader(text, { columns, requiredFields }) {
   const header = DELIMITERS.flatMap(delimiter =>
     listCandidates(text, delimiter, columns),
-  ).sort((a, b) => b.columnIndexes.size - a.columnIndexes.size)[0];
+  ).sort(
+    (first, second) => second.columnIndexes.size - first.columnIndexes.size,
+  )[0];
   if (!header) {
     throw new InvalidFileError('The file is empty');
   }

@@ -1,4 +1,5 @@
 import { Type } from '@sinclair/typebox';
+import sortBy from 'lodash-es/sortBy.js';
 import { iterateChunks } from './chunks.js';
 import { readCsv } from './csv.js';
 import { runInTransaction } from './database.js';
@@ -30,7 +31,7 @@ export const UpsertReport = Type.Object({
  * @param {Function} importer.getKey `(fields)` returns `{ field, value }`; two rows with the
  *   same defined key are an error.
  * @param {Function} importer.saveRecords `(client, { records, clock })` stores the
- *   `{ rowNumber, fields }` records and returns `{ createdCount, updatedCount, errors? }`.
+ *   `{ rowNumber, fields }` records and returns `{ createdCount, updatedCount, errors }`.
  */
 export async function upsertCsv({ pool, clock }, importer, upload) {
   const { headers, rows } = await readCsv(upload.csvText, importer.format);
@@ -46,9 +47,7 @@ export async function upsertCsv({ pool, clock }, importer, upload) {
     },
     { isDryRun: upload.isDryRun },
   );
-  const allErrors = errors
-    .concat(result.errors ?? [])
-    .sort((a, b) => a.rowNumber - b.rowNumber);
+  const allErrors = sortBy([...errors, ...result.errors], 'rowNumber');
   return {
     rowCount: rows.length,
     createdCount: result.createdCount,

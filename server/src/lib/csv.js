@@ -18,17 +18,18 @@ export async function readCsv(fileText, format) {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text, format);
   const rows = [];
-  let lastCells;
+  const cellCounts = [header.cells.length];
   await parseRows(text, header.delimiter, (cells, rowNumber) => {
     if (rowNumber > header.rowNumber && cells.some(cell => cell.trim())) {
       rows.push(buildRow(cells, rowNumber, header));
       assertRowCount(rows.length);
-      lastCells = cells;
+      cellCounts.push(Math.min(cells.length, header.cells.length));
     }
   });
-  // A spreadsheet may omit empty cells at the end of a row, but it ends that row with a line break.
-  if (lastCells?.length < header.cells.length && !text.endsWith('\n')) {
-    rows.push(buildTruncatedRow(lastCells, rows.pop().rowNumber, header));
+  if (isTruncated(text, cellCounts)) {
+    const message = `The file ends after ${cellCounts.at(-1)} of this row's ${header.cells.length} cells; export it again`;
+    const { rowNumber } = rows.pop();
+    rows.push({ rowNumber, error: { field: 'row', message } });
   }
   const headers = Object.fromEntries(
     [...header.columnIndexes].map(([field, index]) => [
@@ -57,9 +58,9 @@ function buildRow(cells, rowNumber, header) {
   return { rowNumber, values };
 }
 
-function buildTruncatedRow(cells, rowNumber, header) {
-  const message = `The file ends after ${cells.length} of this row's ${header.cells.length} cells; export it again`;
-  return { rowNumber, error: { field: 'row', message } };
+/** A row may omit its empty last cells, so only a short row without a line break counts. */
+function isTruncated(text, cellCounts) {
+  return !text.endsWith('\n') && cellCounts.at(-1) < cellCounts.at(-2);
 }
 
 /** Calls `onRow(cells, rowNumber)` for every row, pausing between chunks for other requests. */

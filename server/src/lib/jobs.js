@@ -1,29 +1,22 @@
 import { Logger } from 'graphile-worker';
 import { importModuleFiles } from './modules.js';
 
-/**
- * Enqueues the task `taskName`. Inside a transaction, the job runs only after
- * the commit. A failed job retries with exponential backoff, 25 times in all.
- * A queued job with the same `jobKey` is replaced.
- */
-export async function enqueueJob(
-  db,
-  taskName,
-  payload,
-  { runAt, jobKey } = {},
-) {
-  await db.query(
-    'SELECT 1 FROM graphile_worker.add_job($1, $2, run_at => $3, job_key => $4)',
-    [taskName, JSON.stringify(payload), runAt, jobKey],
-  );
+/** A lower number runs first, so that a password reset does not wait for bulk email. */
+export const JOB_PRIORITIES = { default: 0, statement: 5, broadcast: 10 };
+
+export function enqueueJob(db, taskName, payload) {
+  return enqueueJobs(db, taskName, [payload]);
 }
 
-/** Enqueues one job of `taskName` for each of `payloads`. A lower `priority` runs first. */
+/**
+ * Enqueues one job of `taskName` for each of `payloads`. Inside a transaction,
+ * they run only after the commit. A job has 25 attempts, with exponential backoff.
+ */
 export async function enqueueJobs(
   db,
   taskName,
   payloads,
-  { priority = 0 } = {},
+  { priority = JOB_PRIORITIES.default } = {},
 ) {
   const jobSpecs = payloads.map(payload => ({
     identifier: taskName,

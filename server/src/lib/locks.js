@@ -5,7 +5,7 @@ export async function acquireLock(client, lockName) {
   ]);
 }
 
-/** Serialises one merchant's imports, voids, settlements and event changes. */
+/** Serializes one merchant's imports, voids, settlements and event changes. */
 export function lockMerchant(client, merchantId) {
   return acquireLock(client, `merchant:${merchantId}`);
 }

@@ -83,3 +83,8 @@ export function allowNull({ $id, ...schema }) {
 export function referenceSchema(schema) {
   return Type.Ref(`${schema.$id}#`);
 }
+
+/** An optional body field that null clears. */
+export function defineClearable(schema) {
+  return Type.Optional(allowNull(schema));
+}

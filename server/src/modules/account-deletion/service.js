@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../lib/database.js';
 import { revokeUserAccess } from '../auth/repository.js';
 import { deleteUserCardData } from '../cards/removal-service.js';
-import { deleteUserCharities } from '../charities/service.js';
+import { deleteUserCharities } from '../charities/supported-repository.js';
 import { deleteUserClaims } from '../claims/repository.js';
 import { eraseUserFingerprints } from '../feeds/transaction-repository.js';
 import { deleteUserFollows } from '../follows/repository.js';
@@ -19,7 +19,7 @@ export function deleteAccount({ pool, clock }, { userId }) {
     const now = clock.now();
 
     await anonymizeDonations(client, userId);
-    // Claims and transactions reference cards, so they go first.
+    // Claims and transactions reference cards, so they are handled before the cards.
     await deleteUserClaims(client, userId);
     await eraseUserFingerprints(client, userId);
     await deleteUserCardData(client, { userId, now });

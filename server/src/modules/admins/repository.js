@@ -1,5 +1,5 @@
-import { insertRow, queryRows, updateRow } from '../../lib/database.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { insertRow, updateRow } from '../../lib/database.js';
+import { listNewestFirst } from '../../lib/entities.js';
 import { hashToken } from '../../lib/tokens.js';
 
 /** Returns false when `name` already has an active token. */
@@ -29,17 +29,13 @@ export function completeAuditEntry(db, entryId, { statusCode, resourceId }) {
   return updateRow(db, 'audit_log', entryId, { statusCode, resourceId });
 }
 
-export async function listAuditEntries(db, { cursor, limit }) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listAuditEntries(db, page) {
+  return listNewestFirst(
     db,
     `SELECT audit_log.*, admin_tokens.name AS admin_name
      FROM audit_log
-     JOIN admin_tokens ON admin_tokens.id = audit_log.admin_token_id
-     WHERE $1::bigint IS NULL OR audit_log.id < $1
-     ORDER BY audit_log.id DESC
-     LIMIT $2`,
-    [beforeId, limit + 1],
+     JOIN admin_tokens ON admin_tokens.id = audit_log.admin_token_id`,
+    [],
+    page,
   );
-  return buildPage(rows, limit);
 }

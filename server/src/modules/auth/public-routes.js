@@ -2,7 +2,7 @@ import { referenceSchema } from '../../lib/schemas.js';
 import { acceptForms } from '../../plugins/hosted-pages.js';
 import { registerEmailVerificationPages } from './email-verification-pages.js';
 import { registerPasswordResetPages } from './password-reset-pages.js';
-import { CodeExchange, Session } from './schemas.js';
+import { CreateSessionBody, Session } from './schemas.js';
 import { exchangeCode } from './service.js';
 import { registerSignInPages } from './sign-in-pages.js';
 
@@ -13,7 +13,7 @@ export default async function registerPublicAuthRoutes(app) {
       schema: {
         tags: ['Sign-in'],
         summary: 'Exchange the code of a hosted page for a session token',
-        body: CodeExchange,
+        body: CreateSessionBody,
         response: { 201: referenceSchema(Session) },
       },
     },

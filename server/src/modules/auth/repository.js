@@ -1,4 +1,4 @@
-import { insertRow, queryRow } from '../../lib/database.js';
+import { insertRow, queryRow, updateRow } from '../../lib/database.js';
 import { generateToken, hashToken } from '../../lib/tokens.js';
 import { lockUserIfExists } from '../users/repository.js';
 import { getTokenExpiry } from './rules.js';
@@ -13,6 +13,10 @@ export async function createSession(db, { userId, now }) {
     expiresAt: getTokenExpiry('session', now),
   });
   return token;
+}
+
+export function setSessionPushToken(db, sessionId, pushToken) {
+  return updateRow(db, 'sessions', sessionId, { pushToken });
 }
 
 export async function deleteSession(db, sessionId) {

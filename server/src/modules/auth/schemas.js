@@ -7,7 +7,7 @@ export const CodeChallenge = Type.String({
   description: 'The base64url SHA-256 digest of codeVerifier (PKCE S256)',
 });
 
-export const CodeExchange = defineBody({
+export const CreateSessionBody = defineBody({
   code: Type.String(),
   codeVerifier: Type.String(),
 });

@@ -8,8 +8,8 @@ import {
   Card,
   CardListQuery,
   CardSetup,
-  NewCard,
-  NewCardSetup,
+  CreateCardBody,
+  CreateCardSetupBody,
 } from './schemas.js';
 import { startCardSetup } from './setup-service.js';
 
@@ -39,7 +39,7 @@ export default async function registerCardRoutes(app) {
       schema: {
         tags,
         summary: 'Record consent and open a card form',
-        body: NewCardSetup,
+        body: CreateCardSetupBody,
         response: { 201: referenceSchema(CardSetup) },
       },
     },
@@ -56,7 +56,7 @@ export default async function registerCardRoutes(app) {
       schema: {
         tags,
         summary: 'Link the card that the form returned; safe to repeat',
-        body: NewCard,
+        body: CreateCardBody,
         response: { 201: referenceSchema(Card) },
       },
     },

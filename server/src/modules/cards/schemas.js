@@ -42,9 +42,11 @@ export const CardListQuery = Type.Object({
 
 export const CardFormQuery = Type.Object({ token: Type.String() });
 
-export const NewCardSetup = defineBody({ hasConsent: Type.Literal(true) });
+export const CreateCardSetupBody = defineBody({
+  hasConsent: Type.Literal(true),
+});
 
-export const NewCard = defineBody({
+export const CreateCardBody = defineBody({
   paymentMethodId: Type.String({
     pattern: '^[\\w-]{1,255}$',
     'x-expected': 'the id that the card form returned',

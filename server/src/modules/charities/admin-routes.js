@@ -26,10 +26,8 @@ export default async function registerAdminCharityRoutes(app) {
         response: { 201: referenceSchema(AdminCharity) },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return createCharity(app, request.body);
-    },
+    async (request, reply) =>
+      reply.code(201).send(await createCharity(app, request.body)),
   );
 
   app.get(

@@ -12,7 +12,7 @@ import { getAdminCharity, lockCharityForUpdate } from './repository.js';
 export async function createCharity({ pool, clock }, fields) {
   const { id } = await insertRow(pool, 'charities', {
     ...fields,
-    ...locatePostalCode(fields.postalCode),
+    ...getLocationFields(fields.postalCode),
     createdAt: clock.now(),
   }).catch(error => throwConstraintRefusal(error, fields));
   return getAdminCharity(pool, id);
@@ -23,7 +23,7 @@ export function updateCharity({ pool, clock }, { charityId, fields }) {
     const charity = await lockCharityForUpdate(client, charityId);
     await updateRow(client, 'charities', charityId, {
       ...fields,
-      ...locatePostalCode(fields.postalCode),
+      ...getLocationFields(fields.postalCode),
     }).catch(error => throwConstraintRefusal(error, fields));
     if (charity.active && fields.active === false) {
       await notifyCharitiesClosed(client, {
@@ -36,7 +36,7 @@ export function updateCharity({ pool, clock }, { charityId, fields }) {
 }
 
 /** An undefined `postalCode` keeps the coordinates, and null clears them. */
-function locatePostalCode(postalCode) {
+function getLocationFields(postalCode) {
   if (!postalCode) {
     return { lat: postalCode, lng: postalCode };
   }

@@ -1,6 +1,4 @@
-import { queryRow, queryRows } from '../../lib/database.js';
-import { NotFoundError } from '../../lib/errors.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { getEntity, listNewestFirst } from '../../lib/entities.js';
 
 const SELECT_ADMIN_CHARITIES = `
   SELECT charities.*, (
@@ -10,43 +8,35 @@ const SELECT_ADMIN_CHARITIES = `
   FROM charities`;
 
 export function getAdminCharity(db, charityId) {
-  return queryCharity(db, `${SELECT_ADMIN_CHARITIES} WHERE id = $1`, charityId);
+  return getEntity(
+    db,
+    'Charity',
+    `${SELECT_ADMIN_CHARITIES} WHERE id = $1`,
+    charityId,
+  );
 }
 
-export async function listAdminCharities(db, filters) {
-  const { query, active, cursor, limit } = filters;
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listAdminCharities(db, { active, query, ...page }) {
+  return listNewestFirst(
     db,
     `${SELECT_ADMIN_CHARITIES}
-     WHERE ($1::bigint IS NULL OR id < $1)
-       AND ($2::boolean IS NULL OR active = $2)
-       AND ($3::text IS NULL
-         OR external_id = $3
-         OR replace(tax_id, '-', '') = replace($3, '-', '')
-         OR strpos(search_text, normalize_search_text($3)) > 0)
-     ORDER BY id DESC
-     LIMIT $4`,
-    [beforeId, active, query, limit + 1],
+     WHERE ($1::boolean IS NULL OR active = $1)
+       AND ($2::text IS NULL
+         OR external_id = $2
+         OR replace(tax_id, '-', '') = replace($2, '-', '')
+         OR strpos(search_text, normalize_search_text($2)) > 0)`,
+    [active, query],
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /** Returns the charity, which cannot close until the transaction ends. */
 export function lockCharityForShare(client, charityId) {
   const statement = 'SELECT * FROM charities WHERE id = $1 FOR SHARE';
-  return queryCharity(client, statement, charityId);
+  return getEntity(client, 'Charity', statement, charityId);
 }
 
 export function lockCharityForUpdate(client, charityId) {
   const statement = 'SELECT * FROM charities WHERE id = $1 FOR NO KEY UPDATE';
-  return queryCharity(client, statement, charityId);
-}
-
-async function queryCharity(db, statement, charityId) {
-  const charity = await queryRow(db, statement, [charityId]);
-  if (!charity) {
-    throw new NotFoundError('Charity', charityId);
-  }
-  return charity;
+  return getEntity(client, 'Charity', statement, charityId);
 }

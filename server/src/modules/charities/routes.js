@@ -61,8 +61,8 @@ export default async function registerCharityRoutes(app) {
     async ({ userId, body: { charityId } }, reply) => {
       const isAdded = await addSupportedCharity(app, { userId, charityId });
       const charities = await listSupportedCharities(app, { userId });
-      reply.code(isAdded ? 201 : 200);
-      return charities.find(charity => charity.id === Number(charityId));
+      const charity = charities.find(({ id }) => id === Number(charityId));
+      return reply.code(isAdded ? 201 : 200).send(charity);
     },
   );
 

@@ -3,6 +3,7 @@ import {
   allowNull,
   Cents,
   defineBody,
+  defineClearable,
   definePatchBody,
   defineText,
   EmailAddress,
@@ -73,8 +74,6 @@ export const AdminCharity = Type.Object(
   },
   { $id: 'AdminCharity' },
 );
-
-const defineClearable = schema => Type.Optional(allowNull(schema));
 
 export const charityInputProperties = {
   name: defineText(200),

@@ -10,8 +10,6 @@ import {
   startActivePeriod,
 } from './supported-repository.js';
 
-export { deleteUserCharities } from './supported-repository.js';
-
 const MAX_SUPPORTED_CHARITIES = 10;
 // The default year changes only when it has ended in every state.
 const DEFAULT_YEAR_TIME_ZONE = 'Pacific/Honolulu';
@@ -30,7 +28,7 @@ export function addSupportedCharity({ pool, clock }, { userId, charityId }) {
     if (status.isSupported) {
       return false;
     }
-    await requireOpenCharity(client, charityId);
+    await assertCharityOpen(client, charityId);
     if (status.supportedCount >= MAX_SUPPORTED_CHARITIES) {
       throw new ConflictError(
         'charity_limit_reached',
@@ -74,7 +72,7 @@ export async function setActiveCharity(client, { userId, charityId, clock }) {
   if (status.isActive) {
     return;
   }
-  await requireOpenCharity(client, charityId);
+  await assertCharityOpen(client, charityId);
   if (!status.isSupported) {
     throw new ConflictError(
       'charity_not_supported',
@@ -89,7 +87,7 @@ async function lockSupportStatus(client, { userId, charityId }) {
   return getSupportStatus(client, { userId, charityId });
 }
 
-async function requireOpenCharity(client, charityId) {
+async function assertCharityOpen(client, charityId) {
   const charity = await lockCharityForShare(client, charityId);
   if (!charity.active) {
     throw new ConflictError(

@@ -12,7 +12,7 @@ import { answerClaim, getClaimDetail } from './service.js';
 
 const tags = ['Admin: claims'];
 
-export default async function registerClaimAdminRoutes(app) {
+export default async function registerAdminClaimRoutes(app) {
   app.get(
     '/admin/donation-claims',
     {

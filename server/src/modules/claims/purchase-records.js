@@ -2,18 +2,18 @@ import { queryRow, queryRows } from '../../lib/database.js';
 import { NotFoundError } from '../../lib/errors.js';
 import { listTransactionDonations } from '../donations/repository.js';
 import { loadMatchingContext } from '../feeds/matching-context.js';
+import { getMerchant } from '../merchants/repository.js';
 
 /** A bank statement can date a purchase a few days late. */
 const SIMILAR_PURCHASE_DAYS = 3;
 
 /** Loads what buildPurchaseCheck needs. Nothing in it belongs to another user. */
 export async function loadPurchaseRecords(db, purchase) {
-  const { latestPurchaseAt, ...merchant } = await getMerchant(db, purchase);
+  const merchant = await getMerchant(db, purchase.merchantId);
   const cardPeriods = await getCardPeriods(db, purchase);
   const transactions = await listSimilarTransactions(db, purchase);
   return {
     merchant,
-    latestPurchaseAt,
     cardPeriods,
     transactions,
     donations: await listTransactionDonations(
@@ -24,21 +24,6 @@ export async function loadPurchaseRecords(db, purchase) {
     matchingContext: await loadMatchingContext(db, purchase.merchantId),
     claimId: await findClaimId(db, purchase),
   };
-}
-
-async function getMerchant(db, { merchantId }) {
-  const merchant = await queryRow(
-    db,
-    `SELECT time_zone, status, rate_bps, (
-       SELECT max(latest_purchase_at) FROM feed_imports WHERE merchant_id = $1 AND voided_at IS NULL
-     ) AS latest_purchase_at
-     FROM merchants WHERE id = $1`,
-    [merchantId],
-  );
-  if (!merchant) {
-    throw new NotFoundError('Merchant', merchantId);
-  }
-  return merchant;
 }
 
 /** Every card has a period, so this also verifies that `cardId` belongs to `userId`. */

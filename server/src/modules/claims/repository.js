@@ -4,12 +4,13 @@ import {
   queryRow,
   queryRows,
 } from '../../lib/database.js';
+import { getEntity } from '../../lib/entities.js';
 import { buildPage, decodeCursor } from '../../lib/pagination.js';
 
 const SELECT_CLAIMS = `
   SELECT claims.*, merchants.name AS merchant_name, merchants.category AS merchant_category,
     cards.brand AS card_brand, cards.last4 AS card_last4
-  FROM donation_claims claims
+  FROM donation_claims AS claims
   JOIN merchants ON merchants.id = claims.merchant_id
   JOIN cards ON cards.id = claims.card_id`;
 
@@ -44,8 +45,9 @@ export async function listClaims(db, { status, merchantId, cursor, limit }) {
   return buildPage(rows, limit);
 }
 
-export function findClaim(db, claimId) {
-  return queryRow(db, `${SELECT_CLAIMS} WHERE claims.id = $1`, [claimId]);
+export function getClaim(db, claimId) {
+  const statement = `${SELECT_CLAIMS} WHERE claims.id = $1`;
+  return getEntity(db, 'Claim', statement, claimId);
 }
 
 export async function countOpenClaims(db, userId) {

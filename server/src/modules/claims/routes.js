@@ -3,7 +3,7 @@ import { definePage, pageQueryProperties } from '../../lib/pagination.js';
 import { referenceSchema } from '../../lib/schemas.js';
 import { listUserClaims } from './repository.js';
 import {
-  ClaimBody,
+  CreateClaimBody,
   DonationClaim,
   PurchaseCheck,
   PurchaseCheckBody,
@@ -34,7 +34,7 @@ export default async function registerClaimRoutes(app) {
       schema: {
         tags,
         summary: 'File a claim for a purchase whose check is claimable',
-        body: ClaimBody,
+        body: CreateClaimBody,
         response: { 201: referenceSchema(DonationClaim) },
       },
     },

@@ -15,10 +15,11 @@ export const CLAIMABLE_OUTCOMES = ['awaiting_feed', 'no_match'];
 
 /** Explains what happened to `purchase`, from the `records` that loadPurchaseRecords returns. */
 export function buildPurchaseCheck(purchase, records) {
-  const { merchant, claimId, latestPurchaseAt } = records;
+  const { merchant, claimId } = records;
+  const { latestPurchaseAt, timeZone } = merchant;
   const evaluations = evaluatePurchaseDate(purchase, records);
   const receivedThrough =
-    latestPurchaseAt && getLocalDate(latestPurchaseAt, merchant.timeZone);
+    latestPurchaseAt && getLocalDate(latestPurchaseAt, timeZone);
   const result =
     explainStoredMatch(purchase, records) ??
     explainUnqualifiedDate(purchase, records, evaluations) ??
@@ -100,7 +101,7 @@ function explainUnqualifiedDate(purchase, records, evaluations) {
   if (reasons.includes(null)) {
     return null;
   }
-  // The rules run in this order, so the last reason is from the time that passed the most rules.
+  // UNQUALIFIED_REASONS is in evaluation order, so the highest index came closest to qualifying.
   const reason = maxBy(reasons, value => UNQUALIFIED_REASONS.indexOf(value));
   const cardExpiredOn =
     reason === 'card_not_linked' ? findExpiryDate(purchase, records) : null;

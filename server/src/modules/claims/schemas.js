@@ -27,7 +27,7 @@ export const PurchaseCheckBody = defineBody(
   { description: 'Omit cardId for a card that the supporter never linked' },
 );
 
-export const ClaimBody = defineBody({
+export const CreateClaimBody = defineBody({
   ...purchaseProperties,
   note: Type.Optional(defineText(500)),
 });

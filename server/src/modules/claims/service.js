@@ -1,12 +1,12 @@
 import { runInTransaction } from '../../lib/database.js';
 import { getLocalDate } from '../../lib/dates.js';
-import { ApiError, ConflictError, NotFoundError } from '../../lib/errors.js';
+import { ApiError, ConflictError } from '../../lib/errors.js';
 import { notifyClaimAnswered } from '../notifications/service.js';
 import { lockUser, lockUserIfExists } from '../users/repository.js';
 import { loadPurchaseRecords } from './purchase-records.js';
 import {
   countOpenClaims,
-  findClaim,
+  getClaim,
   insertClaim,
   setClaimAnswer,
 } from './repository.js';
@@ -38,7 +38,7 @@ export function fileClaim({ pool, clock }, { note, ...purchase }) {
       outcome: check.outcome,
       createdAt: now,
     });
-    return findClaim(client, id);
+    return getClaim(client, id);
   });
 }
 
@@ -95,12 +95,4 @@ export function answerClaim({ pool, clock }, { claimId, answer }) {
     }
     return claim;
   });
-}
-
-async function getClaim(db, claimId) {
-  const claim = await findClaim(db, claimId);
-  if (!claim) {
-    throw new NotFoundError('Claim', claimId);
-  }
-  return claim;
 }

@@ -1,7 +1,6 @@
 import { DateTime } from 'luxon';
 import { createCsvStream } from '../../lib/csv-writer.js';
-
-const BPS_PER_PERCENT = 100;
+import { convertBpsToPercent } from '../../lib/rates.js';
 
 const STATUS_LABELS = {
   pending: 'Pending',
@@ -34,7 +33,7 @@ function buildCsvRow(donation) {
   return {
     ...donation,
     localTime: DateTime.fromJSDate(occurredAt, { zone }).toFormat('HH:mm'),
-    ratePercent: donation.effectiveRateBps / BPS_PER_PERCENT,
+    ratePercent: convertBpsToPercent(donation.effectiveRateBps),
     doubleDayLabel: donation.multiplier > 1 ? 'Yes' : 'No',
     statusLabel: STATUS_LABELS[donation.status],
   };

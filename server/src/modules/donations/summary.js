@@ -1,3 +1,6 @@
+import sumBy from 'lodash-es/sumBy.js';
+import uniqBy from 'lodash-es/uniqBy.js';
+
 /**
  * Builds a DonationSummary from `subtotals`: one row for each month, charity
  * and status in a supporter's whole history, newest month first.
@@ -23,12 +26,10 @@ export function buildDonationSummary(subtotals, { charityId, year }) {
 }
 
 function sumSubtotals(rows) {
-  const totals = { totalCents: 0, donationCount: 0 };
-  for (const row of rows) {
-    totals.totalCents += row.totalCents;
-    totals.donationCount += row.donationCount;
-  }
-  return totals;
+  return {
+    totalCents: sumBy(rows, 'totalCents'),
+    donationCount: sumBy(rows, 'donationCount'),
+  };
 }
 
 function sumStatusCents(rows, status) {
@@ -44,8 +45,7 @@ function sumByField(rows, fieldName) {
 }
 
 function listCharities(rows) {
-  const namesById = new Map(rows.map(row => [row.charityId, row.charityName]));
-  return [...namesById]
-    .map(([id, name]) => ({ id, name }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+  return uniqBy(rows, 'charityId')
+    .map(row => ({ id: row.charityId, name: row.charityName }))
+    .sort((first, second) => first.name.localeCompare(second.name, 'en-US'));
 }

@@ -24,10 +24,8 @@ export default async function registerAdminEventRoutes(app) {
         response: { 201: referenceSchema(DoubleDonationEvent) },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return createEvent(app, request.body);
-    },
+    async (request, reply) =>
+      reply.code(201).send(await createEvent(app, request.body)),
   );
 
   app.get(

@@ -1,16 +1,8 @@
-import { queryRow, queryRows } from '../../lib/database.js';
-import { NotFoundError } from '../../lib/errors.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { queryRow } from '../../lib/database.js';
+import { getEntity, listNewestFirst } from '../../lib/entities.js';
 
-/** Returns the event `eventId`, or throws a 404. */
-export async function getEvent(db, eventId) {
-  const event = await queryRow(db, 'SELECT * FROM events WHERE id = $1', [
-    eventId,
-  ]);
-  if (!event) {
-    throw new NotFoundError('Event', eventId);
-  }
-  return event;
+export function getEvent(db, eventId) {
+  return getEntity(db, 'Event', 'SELECT * FROM events WHERE id = $1', eventId);
 }
 
 export function findLiveEvent(db, { merchantId, date }) {
@@ -32,17 +24,12 @@ export async function hasDoubledDonation(db, { merchantId, date }) {
   return exists;
 }
 
-export async function listEvents(db, { merchantId, from, cursor, limit }) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listEvents(db, { merchantId, from, ...page }) {
+  return listNewestFirst(
     db,
     `SELECT * FROM events
-     WHERE ($1::bigint IS NULL OR id < $1)
-       AND ($2::bigint IS NULL OR merchant_id = $2)
-       AND ($3::date IS NULL OR date >= $3)
-     ORDER BY id DESC
-     LIMIT $4`,
-    [beforeId, merchantId, from, limit + 1],
+     WHERE ($1::bigint IS NULL OR merchant_id = $1) AND ($2::date IS NULL OR date >= $2)`,
+    [merchantId, from],
+    page,
   );
-  return buildPage(rows, limit);
 }

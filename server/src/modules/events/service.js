@@ -9,7 +9,7 @@ import { findLiveEvent, getEvent, hasDoubledDonation } from './repository.js';
 export function createEvent({ pool, clock }, fields) {
   return runInTransaction(pool, async client => {
     const { now, today } = await lockSchedule(client, clock, fields.merchantId);
-    await assertSchedulable(client, fields, today);
+    await assertEventSchedulable(client, fields, today);
     const event = await insertRow(client, 'events', {
       ...fields,
       createdAt: now,
@@ -29,10 +29,10 @@ export function updateEvent({ pool, clock }, { eventId, fields }) {
     const isMoved = updated.date !== existing.date;
 
     if (!existing.cancelled && (isMoved || updated.cancelled)) {
-      await assertCancelable(client, existing, today);
+      await assertEventCancelable(client, existing, today);
     }
     if (isMoved || (existing.cancelled && !updated.cancelled)) {
-      await assertSchedulable(client, updated, today);
+      await assertEventSchedulable(client, updated, today);
     }
     const event = await updateRow(client, 'events', eventId, fields);
     await announceEvent(client, { eventId: event.id });
@@ -48,7 +48,7 @@ async function lockSchedule(client, clock, merchantId) {
   return { now, today: getLocalDate(now, timeZone) };
 }
 
-async function assertSchedulable(client, event, today) {
+async function assertEventSchedulable(client, event, today) {
   if (event.date < today) {
     throw new InvalidRequestError(
       `date must not be before the merchant's today, ${today}, received ${event.date}`,
@@ -63,7 +63,7 @@ async function assertSchedulable(client, event, today) {
   }
 }
 
-async function assertCancelable(client, event, today) {
+async function assertEventCancelable(client, event, today) {
   if (event.date < today) {
     throw new ConflictError(
       'event_passed',

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { formatDate } from '../../lib/dates.js';
 import { MAX_ACTIVE_CARDS } from '../cards/rules.js';
 import { TERMS_VERSION } from './version.js';
 
@@ -9,9 +9,7 @@ const TITLES_BY_DOCUMENT = {
 };
 
 export default async function registerLegalPages(app) {
-  const updateDate = DateTime.fromISO(TERMS_VERSION, {
-    locale: 'en-US',
-  }).toLocaleString(DateTime.DATE_FULL);
+  const updateDate = formatDate(TERMS_VERSION, 'MMMM d, y');
 
   for (const [documentName, title] of Object.entries(TITLES_BY_DOCUMENT)) {
     app.get(

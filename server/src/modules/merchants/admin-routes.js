@@ -26,10 +26,8 @@ export default async function registerAdminMerchantRoutes(app) {
         response: { 201: referenceSchema(AdminMerchant) },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return createMerchant(app, request.body);
-    },
+    async (request, reply) =>
+      reply.code(201).send(await createMerchant(app, request.body)),
   );
 
   app.get(

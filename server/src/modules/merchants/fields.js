@@ -1,5 +1,6 @@
 import { Type } from '@sinclair/typebox';
 import { defineEnum } from '../../lib/schemas.js';
+import { MAX_RATE_BPS } from '../donations/rules.js';
 
 export const Category = defineEnum([
   'food',
@@ -13,7 +14,7 @@ export const MerchantStatus = defineEnum(['active', 'paused']);
 
 export const RateBps = Type.Integer({
   minimum: 50,
-  maximum: 500,
+  maximum: MAX_RATE_BPS,
   description: 'Basis points: 300 is 3%',
 });
 

@@ -10,6 +10,7 @@ import {
   allowNull,
   Cents,
   defineBody,
+  defineClearable,
   defineEnum,
   definePatchBody,
   defineText,
@@ -32,8 +33,8 @@ const editableProperties = {
   rateBps: RateBps,
   status: Type.Optional(MerchantStatus),
   timeZone: Type.Optional(TimeZone),
-  externalId: Type.Optional(allowNull(defineText(255))),
-  contactEmail: Type.Optional(allowNull(EmailAddress)),
+  externalId: defineClearable(defineText(255)),
+  contactEmail: defineClearable(EmailAddress),
 };
 
 export const CreateMerchantBody = defineBody(editableProperties, {

@@ -1,4 +1,4 @@
-import { find as findTimeZones } from 'geo-tz';
+import { find as lookUpTimeZones } from 'geo-tz';
 import { IANAZone } from 'luxon';
 import { queryRows } from '../../lib/database.js';
 import { formatValue } from '../../lib/errors.js';
@@ -36,5 +36,5 @@ export function resolveTimeZone(fields, existing) {
 }
 
 function findTimeZone({ lat, lng }) {
-  return findTimeZones(lat, lng)[0];
+  return lookUpTimeZones(lat, lng)[0];
 }

@@ -1,22 +1,20 @@
 import { DateTime } from 'luxon';
 import { runInTransaction } from '../../lib/database.js';
 import { getLocalDate } from '../../lib/dates.js';
-import { enqueueJobs } from '../../lib/jobs.js';
+import { enqueueJobs, JOB_PRIORITIES } from '../../lib/jobs.js';
 import {
   insertBroadcast,
   insertBroadcastEmails,
   listFollowerIds,
 } from './broadcast-repository.js';
-import { insertNotifications } from './inbox-repository.js';
 import {
   listDueDoubleDays,
-  listDueOffers,
   listUnannouncedEvents,
-} from './subject-repository.js';
+} from './event-repository.js';
+import { insertNotifications } from './inbox-repository.js';
+import { listDueOffers } from './offer-repository.js';
 import { listSummaryRecipientIds } from './summary-repository.js';
 
-// A higher number runs later, so a password reset does not wait for a broadcast.
-const BROADCAST_EMAIL_PRIORITY = 10;
 // Feeds arrive days late, so a month is summarized on the 5th of the next.
 const SUMMARY_DELAY_DAYS = 4;
 
@@ -96,7 +94,7 @@ async function emailEventAnnouncements(dependencies, filter) {
   }
 }
 
-/** Runs `enqueueMessages(client)` in the transaction that records `broadcast`, unless one has. */
+/** Records `broadcast` and runs `enqueueMessages(client)` in one transaction, unless it is already recorded. */
 function broadcastOnce({ pool, clock }, broadcast, enqueueMessages) {
   return runInTransaction(pool, async client => {
     if (await insertBroadcast(client, broadcast, clock.now())) {
@@ -108,7 +106,7 @@ function broadcastOnce({ pool, clock }, broadcast, enqueueMessages) {
 async function enqueueEmails(client, broadcast, userIds) {
   const payloads = await insertBroadcastEmails(client, broadcast, userIds);
   await enqueueJobs(client, 'sendBroadcastEmail', payloads, {
-    priority: BROADCAST_EMAIL_PRIORITY,
+    priority: JOB_PRIORITIES.broadcast,
   });
 }
 

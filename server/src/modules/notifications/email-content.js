@@ -1,6 +1,8 @@
-import { DateTime } from 'luxon';
 import { formatCents } from '../../lib/amounts.js';
-import { findFollowedEvent, findFollowedOffer } from './subject-repository.js';
+import { formatDate } from '../../lib/dates.js';
+import { formatRate } from '../../lib/rates.js';
+import { findFollowedEvent } from './event-repository.js';
+import { findFollowedOffer } from './offer-repository.js';
 import { summarizeMonth } from './summary-repository.js';
 
 const TOP_MERCHANT_COUNT = 5;
@@ -14,7 +16,7 @@ export async function composeOfferEmail(db, params) {
   }
   const rows = [{ label: 'Where', value: offer.address }];
   if (offer.endsOn) {
-    rows.push({ label: 'Until', value: formatDate(offer.endsOn, 'DDD') });
+    rows.push({ label: 'Until', value: formatDate(offer.endsOn, 'MMMM d, y') });
   }
   return {
     subject: `${offer.merchantName}: ${offer.title}`,
@@ -39,10 +41,10 @@ export async function composeEventEmail(db, params) {
     heading: event.title,
     figure: {
       label: 'Your charity gets',
-      value: `${effectiveRateBps / 100}%`,
+      value: formatRate(effectiveRateBps),
       caption:
         effectiveRateBps > rateBps
-          ? `of your purchase, instead of ${rateBps / 100}%`
+          ? `of your purchase, instead of ${formatRate(rateBps)}`
           : 'of your purchase, the most a merchant can give',
     },
     tables: [
@@ -67,7 +69,7 @@ export async function composeSummaryEmail(db, { userId, date: firstDate }) {
   return {
     subject: `You raised ${formatCents(totalCents)} in ${monthName}`,
     overline: 'Your monthly summary',
-    heading: formatDate(firstDate, 'MMMM yyyy'),
+    heading: formatDate(firstDate, 'MMMM y'),
     figure: {
       label: 'You raised',
       value: formatCents(totalCents),
@@ -86,8 +88,4 @@ export async function composeSummaryEmail(db, { userId, date: firstDate }) {
 
 function buildTotalRow({ charityName, merchantName, totalCents }) {
   return { label: charityName ?? merchantName, value: formatCents(totalCents) };
-}
-
-function formatDate(isoDate, format) {
-  return DateTime.fromISO(isoDate, { locale: 'en-US' }).toFormat(format);
 }

@@ -5,7 +5,7 @@ import {
   composeOfferEmail,
   composeSummaryEmail,
 } from './email-content.js';
-import { findPrefs } from './prefs-repository.js';
+import { getPrefs } from './prefs-repository.js';
 
 const OFFERS_LIST = {
   preference: 'emailOffers',
@@ -33,7 +33,7 @@ export async function sendBroadcastEmail(dependencies, { emailId }) {
     return;
   }
   const { list, composeEmail } = EMAIL_TYPES[email.type];
-  const prefs = await findPrefs(pool, email.userId);
+  const prefs = await getPrefs(pool, email.userId);
   const content =
     prefs[list.preference] &&
     (await composeEmail(pool, { ...email, now: clock.now() }));

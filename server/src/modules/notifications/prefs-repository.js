@@ -10,7 +10,7 @@ const FIND_PREFS = prepareStatement(
    LEFT JOIN notification_prefs USING (user_id)`,
 );
 
-export function findPrefs(db, userId) {
+export function getPrefs(db, userId) {
   return queryRow(db, FIND_PREFS, [userId]);
 }
 

@@ -1,7 +1,7 @@
-import { runInTransaction, updateRow } from '../../lib/database.js';
 import { referenceSchema } from '../../lib/schemas.js';
-import { findPrefs, updatePrefs } from './prefs-repository.js';
-import { NotificationPrefs, NotificationPrefsPatch } from './schemas.js';
+import { getPrefs } from './prefs-repository.js';
+import { savePrefs } from './prefs-service.js';
+import { NotificationPrefs, UpdatePrefsBody } from './schemas.js';
 
 export async function registerPrefsRoutes(app) {
   app.get(
@@ -13,7 +13,7 @@ export async function registerPrefsRoutes(app) {
         response: { 200: referenceSchema(NotificationPrefs) },
       },
     },
-    request => findPrefs(app.pool, request.userId),
+    request => getPrefs(app.pool, request.userId),
   );
 
   app.patch(
@@ -22,18 +22,11 @@ export async function registerPrefsRoutes(app) {
       schema: {
         tags: ['Notifications'],
         summary: 'Change preferences, or store the pushToken of this session',
-        body: NotificationPrefsPatch,
+        body: UpdatePrefsBody,
         response: { 200: referenceSchema(NotificationPrefs) },
       },
     },
     ({ userId, sessionId, body }) =>
-      runInTransaction(app.pool, async client => {
-        const { pushToken } = body;
-        await updatePrefs(client, userId, body);
-        if (pushToken !== undefined) {
-          await updateRow(client, 'sessions', sessionId, { pushToken });
-        }
-        return findPrefs(client, userId);
-      }),
+      savePrefs(app, { userId, sessionId, changes: body }),
   );
 }

@@ -5,7 +5,7 @@ import { referenceSchema } from '../../lib/schemas.js';
 import { findLatestNotificationId } from './inbox-repository.js';
 import { DoubleDayReminder, Notification } from './schemas.js';
 import { createStreamHub } from './stream-hub.js';
-import { listDoubleDayReminders } from './subject-repository.js';
+import { listDoubleDayReminders } from './event-repository.js';
 
 const tags = ['Notifications'];
 

@@ -9,8 +9,7 @@ import {
   IsoDate,
   IsoDateTime,
 } from '../../lib/schemas.js';
-
-const RateBps = Type.Integer({ description: 'Basis points: 300 is 3%' });
+import { RateBps } from '../merchants/fields.js';
 
 const prefsProperties = {
   pushDonation: Type.Boolean(),
@@ -25,7 +24,7 @@ export const NotificationPrefs = Type.Object(
   { $id: 'NotificationPrefs' },
 );
 
-export const NotificationPrefsPatch = definePatchBody(prefsProperties);
+export const UpdatePrefsBody = definePatchBody(prefsProperties);
 
 export const Notification = Type.Object(
   {

@@ -1,3 +1,4 @@
+import { extractColumns } from '../../lib/database.js';
 import { enqueueJob } from '../../lib/jobs.js';
 import { insertNotifications } from './inbox-repository.js';
 
@@ -19,26 +20,28 @@ export function notifyDonationsRecorded(client, { merchant, summaries, now }) {
         $2::bigint[], $3::bigint[], $4::bigint[], $5::integer[], $6::bigint[], $7::bigint[],
         $8::integer[]
       ) AS summary (
-        user_id, charity_id, donation_id, donation_count, donation_cents, purchase_cents,
+        charity_id, user_id, donation_id, donation_count, donation_cents, purchase_cents,
         effective_rate_bps
       )
       WHERE donation_cents > 0`,
     values: [
       merchant.id,
-      summaries.map(summary => summary.userId),
       summaries.map(summary =>
         summary.hasSeveralCharities ? null : summary.charityId,
       ),
-      summaries.map(summary => summary.donationId),
-      summaries.map(summary => summary.donationCount),
-      summaries.map(summary => summary.donationCents),
-      summaries.map(summary => summary.purchaseCents),
-      summaries.map(summary => summary.effectiveRateBps),
+      ...extractColumns(summaries, [
+        'userId',
+        'donationId',
+        'donationCount',
+        'donationCents',
+        'purchaseCents',
+        'effectiveRateBps',
+      ]),
     ],
   });
 }
 
-const DONATION_GROUP_DETAILS = `json_build_object(
+const DONATION_GROUP_DETAILS_SQL = `json_build_object(
   'donationId', max(donations.id), 'donationCount', count(*),
   'donationCents', sum(net_donation_cents), 'date', max(local_date)
 )`;
@@ -49,7 +52,7 @@ export function notifyDonationsConfirmed(client, { donationIds, now }) {
     type: 'donation_confirmed',
     now,
     selectSql: `
-      SELECT user_id, merchant_id, NULL::bigint, ${DONATION_GROUP_DETAILS}
+      SELECT user_id, merchant_id, NULL::bigint, ${DONATION_GROUP_DETAILS_SQL}
       FROM donations
       WHERE id = ANY ($1) AND net_donation_cents > 0
       GROUP BY user_id, merchant_id`,
@@ -67,7 +70,7 @@ export function notifyDonationsPaidOut(client, { donationIds, now }) {
     now,
     selectSql: `
       SELECT user_id, CASE WHEN min(merchant_id) = max(merchant_id) THEN min(merchant_id) END,
-        charities.id, ${DONATION_GROUP_DETAILS}
+        charities.id, ${DONATION_GROUP_DETAILS_SQL}
       FROM donations
       LEFT JOIN charities ON charities.id = charity_id AND charities.active
       WHERE donations.id = ANY ($1) AND net_donation_cents > 0
@@ -89,10 +92,8 @@ function notifyCardholders(client, type, { cardIds, now }) {
     type,
     now,
     selectSql: `
-      SELECT user_id, NULL::bigint, NULL::bigint, json_build_object(
-        'cardLast4', last4,
-        'date', (make_date(exp_year, exp_month, 1) + interval '1 month - 1 day')::date
-      )
+      SELECT user_id, NULL::bigint, NULL::bigint,
+        json_build_object('cardLast4', last4, 'date', expires_on)
       FROM cards WHERE id = ANY ($1)`,
     values: [cardIds],
   });

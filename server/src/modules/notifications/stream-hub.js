@@ -4,13 +4,13 @@ import { createStreamListener } from './stream-listener.js';
 
 const BATCH_SIZE = 100;
 const RETRY_DELAY_MS = 1000;
-// No signal announces that a session has expired or that a connection is half open.
+// An expired session and a half-open connection send no signal, so a timer detects them.
 const REFRESH_INTERVAL_MS = 30_000;
 
 /**
  * Delivers notifications to this instance's open streams. A signal only marks
- * streams as stale; one query then reads what all of them lack, so a signal
- * that is lost or repeated changes nothing that a client receives.
+ * streams as stale; one query then reads their unsent notifications, so a
+ * lost or repeated signal does not change what a client receives.
  */
 export function createStreamHub({ config, clock, log }) {
   const streamsByUserId = new Map();

@@ -18,10 +18,8 @@ export default async function registerAdminOfferRoutes(app) {
         response: { 201: referenceSchema(Offer) },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return createOffer(app, request.body);
-    },
+    async (request, reply) =>
+      reply.code(201).send(await createOffer(app, request.body)),
   );
 
   app.get(

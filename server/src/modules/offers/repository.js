@@ -1,33 +1,19 @@
-import { queryRow, queryRows } from '../../lib/database.js';
-import { NotFoundError } from '../../lib/errors.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { getEntity, listNewestFirst } from '../../lib/entities.js';
 
-/** Returns the offer `offerId`, or throws a 404. */
-export async function getOffer(db, offerId) {
-  const offer = await queryRow(db, 'SELECT * FROM offers WHERE id = $1', [
-    offerId,
-  ]);
-  if (!offer) {
-    throw new NotFoundError('Offer', offerId);
-  }
-  return offer;
+export function getOffer(db, offerId) {
+  return getEntity(db, 'Offer', 'SELECT * FROM offers WHERE id = $1', offerId);
 }
 
-export async function lockOffer(client, offerId) {
-  await client.query('SELECT FROM offers WHERE id = $1 FOR NO KEY UPDATE', [
-    offerId,
-  ]);
+export function lockOffer(client, offerId) {
+  const statement = 'SELECT * FROM offers WHERE id = $1 FOR NO KEY UPDATE';
+  return getEntity(client, 'Offer', statement, offerId);
 }
 
-export async function listOffers(db, { merchantId, cursor, limit }) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listOffers(db, { merchantId, ...page }) {
+  return listNewestFirst(
     db,
-    `SELECT * FROM offers
-     WHERE ($1::bigint IS NULL OR id < $1) AND ($2::bigint IS NULL OR merchant_id = $2)
-     ORDER BY id DESC
-     LIMIT $3`,
-    [beforeId, merchantId, limit + 1],
+    'SELECT * FROM offers WHERE $1::bigint IS NULL OR merchant_id = $1',
+    [merchantId],
+    page,
   );
-  return buildPage(rows, limit);
 }

@@ -2,6 +2,7 @@ import { Type } from '@sinclair/typebox';
 import {
   allowNull,
   defineBody,
+  defineClearable,
   definePatchBody,
   defineText,
   Id,
@@ -10,14 +11,15 @@ import {
 
 const editableProperties = {
   title: defineText(200),
-  description: Type.Optional(allowNull(defineText(2000))),
+  description: defineClearable(defineText(2000)),
   startsOn: Type.Optional({
     ...IsoDate,
     description: "The first day. Defaults to the merchant's today",
   }),
-  endsOn: Type.Optional(
-    allowNull({ ...IsoDate, description: 'The last day, or null for no end' }),
-  ),
+  endsOn: defineClearable({
+    ...IsoDate,
+    description: 'The last day, or null for no end',
+  }),
   cancelled: Type.Optional(Type.Boolean()),
 };
 

@@ -3,7 +3,7 @@ import { getLocalDate } from '../../lib/dates.js';
 import { InvalidRequestError } from '../../lib/errors.js';
 import { getMerchant } from '../merchants/repository.js';
 import { announceOffer } from '../notifications/service.js';
-import { getOffer, lockOffer } from './repository.js';
+import { lockOffer } from './repository.js';
 
 export function createOffer({ pool, clock }, fields) {
   return runInTransaction(pool, async client => {
@@ -23,8 +23,8 @@ export function createOffer({ pool, clock }, fields) {
 
 export function updateOffer({ pool }, { offerId, fields }) {
   return runInTransaction(pool, async client => {
-    await lockOffer(client, offerId);
-    assertDateOrder({ ...(await getOffer(client, offerId)), ...fields });
+    const existing = await lockOffer(client, offerId);
+    assertDateOrder({ ...existing, ...fields });
     const offer = await updateRow(client, 'offers', offerId, fields);
     await announceOffer(client, { offerId: offer.id });
     return offer;

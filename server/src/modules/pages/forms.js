@@ -1,4 +1,5 @@
 import { Type } from '@sinclair/typebox';
+import pick from 'lodash-es/pick.js';
 import { ApiError } from '../../lib/errors.js';
 
 /**
@@ -58,7 +59,7 @@ export function registerForm(app, form, { preHandler, handleSubmit }) {
       },
     },
     (request, reply) => {
-      const values = pickProperties(request.query, hiddenProperties);
+      const values = pick(request.query, Object.keys(hiddenProperties));
       return reply.sendPage(form.template, { ...form, values });
     },
   );
@@ -111,10 +112,4 @@ async function submitForm({ form, handleSubmit }, request, reply) {
     const { statusCode, fieldName = 'form', message } = error;
     return sendErrors(statusCode, { [fieldName]: message });
   }
-}
-
-function pickProperties(source, properties) {
-  return Object.fromEntries(
-    Object.keys(properties).map(name => [name, source[name]]),
-  );
 }

@@ -29,10 +29,8 @@ export default async function registerPayoutRoutes(app) {
         response: { 201: referenceSchema(PayoutBatch) },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return createPayoutBatch(app);
-    },
+    async (request, reply) =>
+      reply.code(201).send(await createPayoutBatch(app)),
   );
 
   app.get(

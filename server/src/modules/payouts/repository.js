@@ -1,6 +1,5 @@
 import { queryRow, queryRows } from '../../lib/database.js';
-import { NotFoundError } from '../../lib/errors.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { getEntity, listNewestFirst } from '../../lib/entities.js';
 import {
   ENTRY_TOTALS_SQL,
   IS_DUE_SQL,
@@ -72,7 +71,7 @@ export async function markBatchPaid(client, params) {
 }
 
 /** Returns the donations whose first entry is in a paid payout of the batch. */
-export async function findPaidOutDonationIds(db, batchId) {
+export async function listPaidOutDonationIds(db, batchId) {
   const rows = await queryRows(
     db,
     `SELECT donation_id FROM donation_progress
@@ -83,12 +82,8 @@ export async function findPaidOutDonationIds(db, batchId) {
 }
 
 export async function getPayoutBatch(db, batchId) {
-  const batch = await queryRow(db, `${SELECT_BATCHES} WHERE id = $1`, [
-    batchId,
-  ]);
-  if (!batch) {
-    throw new NotFoundError('Payout batch', batchId);
-  }
+  const statement = `${SELECT_BATCHES} WHERE id = $1`;
+  const batch = await getEntity(db, 'Payout batch', statement, batchId);
   const payouts = await queryRows(
     db,
     `${SELECT_PAYOUTS} WHERE batch_id = $1 ORDER BY id`,
@@ -97,28 +92,20 @@ export async function getPayoutBatch(db, batchId) {
   return { ...batch, payouts };
 }
 
-export async function listPayoutBatches(db, { status, cursor, limit }) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listPayoutBatches(db, { status, ...page }) {
+  return listNewestFirst(
     db,
-    `${SELECT_BATCHES}
-     WHERE ($1::bigint IS NULL OR id < $1) AND ($2::text IS NULL OR ${PAYMENT_STATUS_SQL} = $2)
-     ORDER BY id DESC
-     LIMIT $3`,
-    [beforeId, status, limit + 1],
+    `${SELECT_BATCHES} WHERE $1::text IS NULL OR ${PAYMENT_STATUS_SQL} = $1`,
+    [status],
+    page,
   );
-  return buildPage(rows, limit);
 }
 
-export async function listPayouts(db, { charityId, cursor, limit }) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listPayouts(db, { charityId, ...page }) {
+  return listNewestFirst(
     db,
-    `${SELECT_PAYOUTS}
-     WHERE ($1::bigint IS NULL OR id < $1) AND ($2::bigint IS NULL OR charity_id = $2)
-     ORDER BY id DESC
-     LIMIT $3`,
-    [beforeId, charityId, limit + 1],
+    `${SELECT_PAYOUTS} WHERE $1::bigint IS NULL OR charity_id = $1`,
+    [charityId],
+    page,
   );
-  return buildPage(rows, limit);
 }

@@ -5,7 +5,7 @@ import { changeDonationStatus } from '../ledger/service.js';
 import { notifyDonationsPaidOut } from '../notifications/service.js';
 import { enqueueStatementEmails } from '../statements/service.js';
 import {
-  findPaidOutDonationIds,
+  listPaidOutDonationIds,
   getPayoutBatch,
   insertPayoutBatch,
   markBatchPaid,
@@ -50,7 +50,7 @@ export function recordBatchPayment(
 
 async function markDonationsPaidOut(client, { batchId, now }) {
   const donationIds = await changeDonationStatus(client, {
-    donationIds: await findPaidOutDonationIds(client, batchId),
+    donationIds: await listPaidOutDonationIds(client, batchId),
     status: 'paid_out',
     now,
   });

@@ -40,10 +40,8 @@ export default async function registerSettlementRoutes(app) {
         response: { 201: referenceSchema(Settlement) },
       },
     },
-    (request, reply) => {
-      reply.code(201);
-      return createSettlement(app, request.body);
-    },
+    async (request, reply) =>
+      reply.code(201).send(await createSettlement(app, request.body)),
   );
 
   app.post(
@@ -67,11 +65,8 @@ export default async function registerSettlementRoutes(app) {
       if (settlements.length === 0) {
         throw new ConflictError('nothing_due', 'No merchant has a balance due');
       }
-      reply.code(201);
-      return {
-        totalCents: sumBy(settlements, 'totalCents'),
-        settlements,
-      };
+      const totalCents = sumBy(settlements, 'totalCents');
+      return reply.code(201).send({ totalCents, settlements });
     },
   );
 

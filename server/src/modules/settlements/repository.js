@@ -1,6 +1,5 @@
 import { queryRows } from '../../lib/database.js';
-import { NotFoundError } from '../../lib/errors.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { getEntity, listNewestFirst } from '../../lib/entities.js';
 import {
   ENTRY_TOTALS_SQL,
   IS_DUE_SQL,
@@ -13,7 +12,7 @@ const SELECT_SETTLEMENTS = `
     (SELECT name FROM merchants WHERE id = merchant_id) AS merchant_name
   FROM settlements`;
 
-export async function findMerchantIdsDue(db) {
+export async function listDueMerchantIds(db) {
   const rows = await queryRows(
     db,
     `SELECT id FROM merchants
@@ -24,16 +23,14 @@ export async function findMerchantIdsDue(db) {
 }
 
 export async function getUnbilledCents(db, merchantId) {
-  const [merchant] = await queryRows(
+  const merchant = await getEntity(
     db,
-    `SELECT (SELECT coalesce(sum(amount_cents), 0) FROM list_unbilled_entries($1)) AS cents
+    'Merchant',
+    `SELECT (SELECT coalesce(sum(amount_cents), 0) FROM list_unbilled_entries($1)) AS unbilled_cents
      FROM merchants WHERE id = $1`,
-    [merchantId],
+    merchantId,
   );
-  if (!merchant) {
-    throw new NotFoundError('Merchant', merchantId);
-  }
-  return merchant.cents;
+  return merchant.unbilledCents;
 }
 
 /** Bills those of `merchantIds` that are due, whose locks the caller holds. Returns the new ids. */
@@ -73,7 +70,7 @@ export async function markSettlementPaid(client, params) {
 }
 
 /** Returns the donations whose first entry is in one of `settlementIds`. */
-export async function findBilledDonationIds(db, settlementIds) {
+export async function listBilledDonationIds(db, settlementIds) {
   const rows = await queryRows(
     db,
     'SELECT donation_id FROM donation_progress WHERE settlement_id = ANY($1)',
@@ -82,32 +79,24 @@ export async function findBilledDonationIds(db, settlementIds) {
   return rows.map(row => row.donationId);
 }
 
-export function findSettlements(db, settlementIds) {
+export function listSettlementsByIds(db, settlementIds) {
   return queryRows(db, `${SELECT_SETTLEMENTS} WHERE id = ANY($1) ORDER BY id`, [
     settlementIds,
   ]);
 }
 
-export async function getSettlement(db, settlementId) {
-  const [settlement] = await findSettlements(db, [settlementId]);
-  if (!settlement) {
-    throw new NotFoundError('Settlement', settlementId);
-  }
-  return settlement;
+export function getSettlement(db, settlementId) {
+  const statement = `${SELECT_SETTLEMENTS} WHERE id = $1`;
+  return getEntity(db, 'Settlement', statement, settlementId);
 }
 
-export async function listSettlements(db, filters) {
-  const { merchantId, status, cursor, limit } = filters;
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export function listSettlements(db, { merchantId, status, ...page }) {
+  return listNewestFirst(
     db,
     `${SELECT_SETTLEMENTS}
-     WHERE ($1::bigint IS NULL OR id < $1)
-       AND ($2::bigint IS NULL OR merchant_id = $2)
-       AND ($3::text IS NULL OR ${PAYMENT_STATUS_SQL} = $3)
-     ORDER BY id DESC
-     LIMIT $4`,
-    [beforeId, merchantId, status, limit + 1],
+     WHERE ($1::bigint IS NULL OR merchant_id = $1)
+       AND ($2::text IS NULL OR ${PAYMENT_STATUS_SQL} = $2)`,
+    [merchantId, status],
+    page,
   );
-  return buildPage(rows, limit);
 }

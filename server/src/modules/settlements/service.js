@@ -6,16 +6,16 @@ import { changeDonationStatus } from '../ledger/service.js';
 import { notifyDonationsConfirmed } from '../notifications/service.js';
 import { enqueueStatementEmails } from '../statements/service.js';
 import {
-  findBilledDonationIds,
-  findMerchantIdsDue,
-  findSettlements,
+  listBilledDonationIds,
+  listDueMerchantIds,
+  listSettlementsByIds,
   getSettlement,
   getUnbilledCents,
   insertSettlements,
   markSettlementPaid,
 } from './repository.js';
 
-// Each takes an advisory lock, and PostgreSQL's max_locks_per_transaction defaults to 64.
+// Each merchant takes an advisory lock, and PostgreSQL's max_locks_per_transaction defaults to 64.
 const MERCHANTS_PER_TRANSACTION = 25;
 
 /** Bills one merchant for its unbilled entries. */
@@ -42,7 +42,7 @@ export function createSettlement({ pool, clock }, { merchantId }) {
 export async function settleAllMerchants({ pool, clock }) {
   const settlements = [];
   const chunks = iterateChunks(
-    await findMerchantIdsDue(pool),
+    await listDueMerchantIds(pool),
     MERCHANTS_PER_TRANSACTION,
   );
   for await (const merchantIds of chunks) {
@@ -78,7 +78,7 @@ async function issueSettlements(client, { merchantIds, clock }) {
   const now = clock.now();
   const settlementIds = await insertSettlements(client, { merchantIds, now });
   await enqueueStatementEmails(client, 'settlement', settlementIds);
-  const settlements = await findSettlements(client, settlementIds);
+  const settlements = await listSettlementsByIds(client, settlementIds);
   const paidIds = settlements.filter(row => row.paidAt).map(row => row.id);
   if (paidIds.length > 0) {
     await confirmDonations(client, { settlementIds: paidIds, now });
@@ -88,7 +88,7 @@ async function issueSettlements(client, { merchantIds, clock }) {
 
 async function confirmDonations(client, { settlementIds, now }) {
   const donationIds = await changeDonationStatus(client, {
-    donationIds: await findBilledDonationIds(client, settlementIds),
+    donationIds: await listBilledDonationIds(client, settlementIds),
     status: 'confirmed',
     now,
   });

@@ -54,9 +54,7 @@ function registerEmailRoute(app, typeName) {
         response: { 202: Type.Object({ contactEmail: Type.String() }) },
       },
     },
-    ({ params: { id } }, reply) => {
-      reply.code(202);
-      return resendStatementEmail(app, { typeName, id });
-    },
+    async ({ params: { id } }, reply) =>
+      reply.code(202).send(await resendStatementEmail(app, { typeName, id })),
   );
 }

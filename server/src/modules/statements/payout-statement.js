@@ -1,5 +1,6 @@
-import { findPayoutRecord, listPayoutLines } from './repository.js';
-import { formatMonth, formatTaxId } from './views/format.js';
+import { formatDate } from '../../lib/dates.js';
+import { getPayoutRecord, listPayoutLines } from './repository.js';
+import { formatTaxId } from './views/format.js';
 import {
   AMOUNT_COLUMNS,
   buildTable,
@@ -18,10 +19,9 @@ const defineColumns = (header, formatLine) => [
 ];
 
 export const PAYOUT_STATEMENT = {
-  entityName: 'Payout',
   table: 'payouts',
   numberPrefix: 'P',
-  findRecord: findPayoutRecord,
+  getRecord: getPayoutRecord,
   listLines: listPayoutLines,
   getTimeZone: () => PAYOUT_TIME_ZONE,
 
@@ -49,7 +49,7 @@ export const PAYOUT_STATEMENT = {
       title: 'By month',
       groups: groupLines(lines, line => line.localDate.slice(0, 7)),
       columns: defineColumns('Month of purchase', line =>
-        formatMonth(line.localDate),
+        formatDate(line.localDate, 'MMMM y'),
       ),
     }),
   ],

@@ -1,28 +1,31 @@
-import { queryRow, queryRows } from '../../lib/database.js';
+import { queryRows } from '../../lib/database.js';
+import { getEntity } from '../../lib/entities.js';
 
 // Neither recipient may learn who a supporter is, so a line has no user, card or feed_ref:
 // a merchant could look up the customer by it.
 const LINE_COLUMNS = `donation_id, kind, amount_cents, local_date,
   parties.id AS party_id, parties.name AS party_name`;
 
-export function findSettlementRecord(db, settlementId) {
-  return queryRow(
+export function getSettlementRecord(db, settlementId) {
+  return getEntity(
     db,
+    'Settlement',
     `SELECT settlements.*, name AS recipient_name, contact_email, address, time_zone
      FROM settlements JOIN merchants ON merchants.id = merchant_id
      WHERE settlements.id = $1`,
-    [settlementId],
+    settlementId,
   );
 }
 
-export function findPayoutRecord(db, payoutId) {
-  return queryRow(
+export function getPayoutRecord(db, payoutId) {
+  return getEntity(
     db,
+    'Payout',
     `SELECT payouts.*, name AS recipient_name, alternate_name, contact_email, tax_id, city, state,
        (SELECT name FROM charities WHERE id = charity_id) AS charity_name
      FROM payouts JOIN charities ON charities.id = payee_charity_id
      WHERE payouts.id = $1`,
-    [payoutId],
+    payoutId,
   );
 }
 

@@ -1,7 +1,7 @@
 import { updateRow } from '../../lib/database.js';
 import { sendEmail } from '../../lib/email.js';
-import { ConflictError, NotFoundError } from '../../lib/errors.js';
-import { enqueueJobs } from '../../lib/jobs.js';
+import { ConflictError } from '../../lib/errors.js';
+import { enqueueJobs, JOB_PRIORITIES } from '../../lib/jobs.js';
 import { PAYOUT_STATEMENT } from './payout-statement.js';
 import { SETTLEMENT_STATEMENT } from './settlement-statement.js';
 import { buildStatementEmail } from './views/email.js';
@@ -12,14 +12,11 @@ export const STATEMENT_TYPES = {
   payout: PAYOUT_STATEMENT,
 };
 
-// A month's statements queue behind the emails that a supporter is waiting for.
-const EMAIL_PRIORITY = 5;
-
 export async function loadStatement({ pool, config }, { typeName, id }) {
   const type = STATEMENT_TYPES[typeName];
   return buildStatement({
     type,
-    record: await getRecord(pool, { typeName, id }),
+    record: await type.getRecord(pool, id),
     lines: await type.listLines(pool, id),
     operator: config.operator,
   });
@@ -28,13 +25,13 @@ export async function loadStatement({ pool, config }, { typeName, id }) {
 export function enqueueStatementEmails(db, typeName, ids) {
   const payloads = ids.map(id => ({ typeName, id }));
   return enqueueJobs(db, 'sendStatementEmail', payloads, {
-    priority: EMAIL_PRIORITY,
+    priority: JOB_PRIORITIES.statement,
   });
 }
 
 /** For a statement whose contactEmail was missing or wrong when it was issued. */
 export async function resendStatementEmail({ pool }, { typeName, id }) {
-  const record = await getRecord(pool, { typeName, id });
+  const record = await STATEMENT_TYPES[typeName].getRecord(pool, id);
   if (!record.contactEmail) {
     throw new ConflictError(
       'no_contact_email',
@@ -47,7 +44,7 @@ export async function resendStatementEmail({ pool }, { typeName, id }) {
 
 export async function sendStatementEmail(dependencies, { typeName, id }) {
   const { pool, clock } = dependencies;
-  const { contactEmail } = await getRecord(pool, { typeName, id });
+  const { contactEmail } = await STATEMENT_TYPES[typeName].getRecord(pool, id);
   if (!contactEmail) {
     return;
   }
@@ -55,13 +52,4 @@ export async function sendStatementEmail(dependencies, { typeName, id }) {
   const email = await buildStatementEmail(statement);
   await sendEmail(dependencies, { to: contactEmail, ...email });
   await updateRow(pool, statement.type.table, id, { emailedAt: clock.now() });
-}
-
-async function getRecord(db, { typeName, id }) {
-  const { findRecord, entityName } = STATEMENT_TYPES[typeName];
-  const record = await findRecord(db, id);
-  if (!record) {
-    throw new NotFoundError(entityName, id);
-  }
-  return record;
 }

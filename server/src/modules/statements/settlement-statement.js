@@ -1,6 +1,8 @@
+import { formatDate } from '../../lib/dates.js';
+import { convertBpsToPercent, formatRate } from '../../lib/rates.js';
 import { getEffectiveRateBps } from '../donations/rules.js';
-import { findSettlementRecord, listSettlementLines } from './repository.js';
-import { formatDate, formatTaxId } from './views/format.js';
+import { getSettlementRecord, listSettlementLines } from './repository.js';
+import { formatTaxId } from './views/format.js';
 import {
   AMOUNT_COLUMNS,
   buildTable,
@@ -11,10 +13,10 @@ import {
   NET_COLUMN,
 } from './views/tables.js';
 
-const getRatePercent = line => getEffectiveRateBps(line) / 100;
-
-const formatRate = line =>
-  `${getRatePercent(line)}%${line.multiplier > 1 ? ` (${line.multiplier}×)` : ''}`;
+function formatLineRate(line) {
+  const rate = formatRate(getEffectiveRateBps(line));
+  return line.multiplier > 1 ? `${rate} (${line.multiplier}×)` : rate;
+}
 
 const CHARITY_COLUMNS = [
   { header: 'Charity', formatLine: line => line.partyName },
@@ -25,7 +27,7 @@ const CHARITY_COLUMNS = [
 
 const DAY_COLUMNS = [
   { header: 'Purchase date', formatLine: line => formatDate(line.localDate) },
-  { header: 'Rate', width: 58, formatLine: formatRate },
+  { header: 'Rate', width: 58, formatLine: formatLineRate },
   COUNT_COLUMN,
   defineCentsColumn('Sales', totals => totals.purchaseCents),
   ...AMOUNT_COLUMNS,
@@ -33,10 +35,9 @@ const DAY_COLUMNS = [
 
 /** No line names its charity: the merchant could tell which cause a customer supports. */
 export const SETTLEMENT_STATEMENT = {
-  entityName: 'Settlement',
   table: 'settlements',
   numberPrefix: 'S',
-  findRecord: findSettlementRecord,
+  getRecord: getSettlementRecord,
   listLines: listSettlementLines,
   getTimeZone: record => record.timeZone,
 
@@ -78,7 +79,7 @@ export const SETTLEMENT_STATEMENT = {
   getCsvFields: (record, line) => ({
     merchantName: record.recipientName,
     purchaseCents: line.kind === 'donation' ? line.purchaseCents : null,
-    ratePercent: getRatePercent(line),
+    ratePercent: convertBpsToPercent(getEffectiveRateBps(line)),
   }),
 };
 

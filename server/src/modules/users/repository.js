@@ -74,7 +74,7 @@ export async function lockUser(client, userId) {
   return user;
 }
 
-/** Waits for every feed that has matched `userId`, and blocks later ones until the commit. */
+/** Waits for every import that has matched `userId`, and blocks later ones until the commit. */
 export async function lockUserForDeletion(client, userId) {
   await client.query('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [userId]);
 }

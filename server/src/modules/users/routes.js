@@ -1,5 +1,5 @@
 import { referenceSchema } from '../../lib/schemas.js';
-import { ProfileChanges, User } from './schemas.js';
+import { UpdateProfileBody, User } from './schemas.js';
 import { getProfile, updateProfile } from './service.js';
 
 export default async function registerUserRoutes(app) {
@@ -21,7 +21,7 @@ export default async function registerUserRoutes(app) {
       schema: {
         tags: ['Profile'],
         summary: 'Change the name, the postal code or the active charity',
-        body: ProfileChanges,
+        body: UpdateProfileBody,
         response: { 200: referenceSchema(User) },
       },
     },

@@ -32,7 +32,7 @@ export const User = Type.Object(
   { $id: 'User' },
 );
 
-export const ProfileChanges = definePatchBody({
+export const UpdateProfileBody = definePatchBody({
   displayName: DisplayName,
   postalCode: allowNull(Type.String({ description: 'null clears it' })),
   activeCharityId: Id,

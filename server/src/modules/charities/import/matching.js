@@ -1,3 +1,4 @@
+import groupBy from 'lodash-es/groupBy.js';
 import partition from 'lodash-es/partition.js';
 import { formatValue } from '../../../lib/errors.js';
 
@@ -16,7 +17,7 @@ export function matchCharities(records, storedCharities) {
   const matchedIds = new Set();
   const result = { inserts: [], updates: [], errors: [] };
 
-  // A row without an externalId can match only by taxId, so it chooses first.
+  // A row without an externalId can match only by taxId, so it is matched first.
   const orderedRecords = partition(
     records,
     ({ fields }) => !fields.externalId,
@@ -40,19 +41,17 @@ export function matchCharities(records, storedCharities) {
 
 function createCandidateLookup(records, storedCharities) {
   const externalIds = new Set(records.map(({ fields }) => fields.externalId));
-  const charitiesByExternalId = new Map();
-  const charitiesByTaxId = new Map();
-  for (const charity of storedCharities) {
-    if (externalIds.has(charity.externalId)) {
-      charitiesByExternalId.set(charity.externalId, [charity]);
-    } else {
-      const key = normalizeTaxId(charity.taxId);
-      charitiesByTaxId.set(key, [
-        ...(charitiesByTaxId.get(key) ?? []),
-        charity,
-      ]);
-    }
-  }
+  const [namedCharities, otherCharities] = partition(storedCharities, charity =>
+    externalIds.has(charity.externalId),
+  );
+  const charitiesByExternalId = new Map(
+    namedCharities.map(charity => [charity.externalId, [charity]]),
+  );
+  const charitiesByTaxId = new Map(
+    Object.entries(
+      groupBy(otherCharities, charity => normalizeTaxId(charity.taxId)),
+    ),
+  );
 
   // Two different externalIds with one taxId are two charities, such as two chapters.
   return ({ externalId, taxId }) =>

@@ -53,7 +53,7 @@ const MERGED_VALUES = [
   ...OTHER_COLUMNS.map(column => `coalesce(input.${column}, stored.${column})`),
 ];
 
-export function findCharitiesByKeys(db, { externalIds, taxIds }) {
+export function listCharitiesByKeys(db, { externalIds, taxIds }) {
   return queryRows(
     db,
     `SELECT id, external_id, tax_id FROM charities

@@ -5,7 +5,7 @@ import { notifyCharitiesClosed } from '../../notifications/service.js';
 import { charityInputProperties } from '../schemas.js';
 import { matchCharities, normalizeTaxId } from './matching.js';
 import {
-  findCharitiesByKeys,
+  listCharitiesByKeys,
   insertCharities,
   updateCharities,
 } from './repository.js';
@@ -31,7 +31,7 @@ async function saveCharities(client, { records, clock }) {
   const now = clock.now();
   const { inserts, updates, errors } = matchCharities(
     records,
-    await findStoredCharities(client, records),
+    await listStoredCharities(client, records),
   );
   for await (const charities of iterateChunks(inserts)) {
     await insertCharities(client, { charities, now });
@@ -44,10 +44,10 @@ async function saveCharities(client, { records, clock }) {
   return { createdCount: inserts.length, updatedCount: updates.length, errors };
 }
 
-async function findStoredCharities(client, records) {
+async function listStoredCharities(client, records) {
   const charitiesById = new Map();
   for await (const chunk of iterateChunks(records)) {
-    const charities = await findCharitiesByKeys(client, {
+    const charities = await listCharitiesByKeys(client, {
       externalIds: chunk.flatMap(({ fields }) => fields.externalId ?? []),
       taxIds: chunk.map(({ fields }) => normalizeTaxId(fields.taxId)),
     });

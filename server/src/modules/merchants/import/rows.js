@@ -1,11 +1,10 @@
+import { BPS_PER_PERCENT, convertBpsToPercent } from '../../../lib/rates.js';
 import {
   InvalidFieldError,
   MissingFieldError,
   RowError,
 } from '../../../lib/uploads.js';
 import { RateBps } from '../fields.js';
-
-const BPS_PER_PERCENT = 100;
 
 // No valid coordinate or rate reaches 1,000, so a comma can only be a decimal separator.
 const DEGREES_PATTERN = /^[+-]?\d{1,3}(?:[.,]\d+)?$/;
@@ -98,7 +97,7 @@ function parsePercent(text) {
   if (!(rateBps >= minimum && rateBps <= maximum)) {
     throw new InvalidFieldError(
       'ratePercent',
-      `a percentage from ${minimum / BPS_PER_PERCENT} to ${maximum / BPS_PER_PERCENT} with at most two decimals, such as 2.5% (name the column rateBps for basis points)`,
+      `a percentage from ${convertBpsToPercent(minimum)} to ${convertBpsToPercent(maximum)} with at most two decimals, such as 2.5% (name the column rateBps for basis points)`,
       text,
     );
   }

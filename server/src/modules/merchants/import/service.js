@@ -54,7 +54,7 @@ async function lockExistingMerchants(client, records) {
   return new Map(merchants.map(merchant => [merchant.externalId, merchant]));
 }
 
-/** An empty optional cell keeps the stored value, so a file without a status resumes no merchant. */
+/** An empty optional cell keeps the stored value, so a paused merchant stays paused. */
 function mergeFields(fields, existing) {
   return {
     ...fields,

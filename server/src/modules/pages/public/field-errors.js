@@ -1,5 +1,5 @@
 /** Shows `message` beside `input`. An empty `message` clears the error. */
-export function setFieldError(input, message) {
+function setFieldError(input, message) {
   input.setAttribute('aria-invalid', String(message !== ''));
   document.getElementById(`${input.id}-error`).textContent = message;
 }

@@ -1,15 +1,3 @@
-import { DateTime } from 'luxon';
-
-/** "2026-11-19" becomes "Nov 19, 2026". */
-export function formatDate(isoDate) {
-  return DateTime.fromISO(isoDate, { locale: 'en-US' }).toFormat('MMM d, y');
-}
-
-/** "2026-11-19" becomes "November 2026". */
-export function formatMonth(isoDate) {
-  return DateTime.fromISO(isoDate, { locale: 'en-US' }).toFormat('MMMM y');
-}
-
 export function formatCount(count) {
   return count.toLocaleString('en-US');
 }

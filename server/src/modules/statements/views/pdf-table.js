@@ -1,8 +1,9 @@
+import sumBy from 'lodash-es/sumBy.js';
 import { iterateChunks } from '../../../lib/chunks.js';
 import { applyStyle, COLORS, getPrintableText, PAGE } from './pdf-theme.js';
 
-// pdfkit's own table lays out each cell many times and caches no layout that uses a font
-// feature, which made tabular figures several times slower than these rows.
+// pdfkit's table() is several times slower with tabular figures: it lays out each cell
+// repeatedly, and does not cache a layout that uses a font feature.
 
 const SECTION_GAP = 22;
 // The title, the header row and two more rows.
@@ -16,7 +17,7 @@ const NUMBER_OPTIONS = { features: ['tnum'], lineBreak: false };
 export async function drawTable(document, table) {
   const columns = positionColumns(table.columns);
   document.y += SECTION_GAP;
-  if (!hasRoom(document, MIN_TABLE_HEIGHT)) {
+  if (!hasVerticalSpace(document, MIN_TABLE_HEIGHT)) {
     document.addPage();
   }
   applyStyle(document, 'heading').text(table.title, PAGE.margin).moveDown(0.5);
@@ -31,7 +32,7 @@ export async function drawTable(document, table) {
 
 /** The one column without a width takes the remaining space. */
 function positionColumns(columns) {
-  const fixedWidth = columns.reduce((sum, { width = 0 }) => sum + width, 0);
+  const fixedWidth = sumBy(columns, 'width');
   let right = PAGE.margin;
   return columns.map(column => {
     const { width = PAGE.contentWidth - fixedWidth } = column;
@@ -61,7 +62,7 @@ function drawBodyRow(document, columns, row) {
   );
   const height = Math.max(...textHeights) + 2 * PADDING.y;
   // Room for one more row keeps the total row from starting a page.
-  if (!hasRoom(document, height + ROW_HEIGHT)) {
+  if (!hasVerticalSpace(document, height + ROW_HEIGHT)) {
     drawHeaderRow(document.addPage(), columns);
   }
   drawRow(document, columns, { cells, style: 'tableCell', height });
@@ -92,6 +93,6 @@ function drawRule(document, color) {
     .stroke(color);
 }
 
-function hasRoom(document, height) {
+function hasVerticalSpace(document, height) {
   return document.y + height <= document.page.maxY();
 }

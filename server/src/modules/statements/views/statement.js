@@ -1,6 +1,6 @@
 import { formatCents } from '../../../lib/amounts.js';
-import { getLocalDate } from '../../../lib/dates.js';
-import { formatCount, formatDate } from './format.js';
+import { formatDate, getLocalDate } from '../../../lib/dates.js';
+import { formatCount } from './format.js';
 
 /** Builds the content that the PDF, the CSV and the email share. `lines` are in date order. */
 export function buildStatement({ type, record, lines, operator }) {

@@ -34,8 +34,8 @@ export function defineCentsColumn(header, getCents) {
 
 /** A party is a charity of a settlement, or a merchant of a payout. Sorted by name. */
 export function groupLinesByParty(lines) {
-  return groupLines(lines, line => line.partyId).sort(([a], [b]) =>
-    a.partyName.localeCompare(b.partyName, 'en-US'),
+  return groupLines(lines, line => line.partyId).sort(([first], [second]) =>
+    first.partyName.localeCompare(second.partyName, 'en-US'),
   );
 }
 

@@ -1,30 +1,17 @@
 import { prepareStatement, queryRows } from '../../lib/database.js';
 import { getEffectiveRateBps } from '../donations/rules.js';
+import { LOCAL_TIME_SQL, MORNING_SQL } from './sql.js';
 
-const MORNING = "time '07:00'";
 // iOS keeps at most 64 scheduled notifications for an app.
 const MAX_REMINDER_COUNT = 50;
-
-// The merchant's wall clock at the instant $1 or, when $2 is set, on the morning of that date.
-const LOCAL_TIME = `coalesce(
-  $2::date + ${MORNING}, $1::timestamptz AT TIME ZONE merchants.time_zone
-)`;
-
-const SELECT_CURRENT_OFFERS = `
-  SELECT offers.id, offers.merchant_id, offers.title, offers.description, offers.starts_on,
-    offers.ends_on, merchants.name AS merchant_name, merchants.address
-  FROM offers
-  JOIN merchants ON merchants.id = offers.merchant_id AND merchants.status = 'active'
-  WHERE NOT offers.cancelled
-    AND ${LOCAL_TIME}::date BETWEEN offers.starts_on AND coalesce(offers.ends_on, 'infinity')`;
 
 const SELECT_UPCOMING_EVENTS = `
   SELECT events.id AS event_id, events.merchant_id, events.title, events.date, events.multiplier,
     merchants.name AS merchant_name, merchants.address, merchants.rate_bps,
-    (events.date + ${MORNING}) AT TIME ZONE merchants.time_zone AS remind_at
+    (events.date + ${MORNING_SQL}) AT TIME ZONE merchants.time_zone AS remind_at
   FROM events
   JOIN merchants ON merchants.id = events.merchant_id AND merchants.status = 'active'
-  WHERE NOT events.cancelled AND events.date >= ${LOCAL_TIME}::date`;
+  WHERE NOT events.cancelled AND events.date >= ${LOCAL_TIME_SQL}::date`;
 
 const LIST_REMINDERS = prepareStatement(
   `${SELECT_UPCOMING_EVENTS}
@@ -48,17 +35,6 @@ async function queryEvents(db, statement, values) {
   }));
 }
 
-/** An offer is due on the morning of its start date; `offerId`, which an admin just saved, at any hour. */
-export function listDueOffers(db, { now, date, offerId }) {
-  return queryRows(
-    db,
-    `${SELECT_CURRENT_OFFERS}
-       AND NOT EXISTS (SELECT FROM broadcasts WHERE type = 'offer' AND subject_id = offers.id)
-       AND (offers.id = $3 OR $3 IS NULL AND ${LOCAL_TIME} >= offers.starts_on + ${MORNING})`,
-    [now, date, offerId],
-  );
-}
-
 export function listUnannouncedEvents(db, { now, date, eventId }) {
   return queryEvents(db, SELECT_EVENTS_WITHOUT_BROADCAST, [
     now,
@@ -72,24 +48,13 @@ export function listUnannouncedEvents(db, { now, date, eventId }) {
 export function listDueDoubleDays(db, { now, date, eventId }) {
   return queryEvents(
     db,
-    `${SELECT_EVENTS_WITHOUT_BROADCAST} AND ${LOCAL_TIME} >= events.date + ${MORNING}`,
+    `${SELECT_EVENTS_WITHOUT_BROADCAST} AND ${LOCAL_TIME_SQL} >= events.date + ${MORNING_SQL}`,
     [now, date, eventId, 'double_day'],
   );
 }
 
 export function listDoubleDayReminders(db, userId, now) {
   return queryEvents(db, LIST_REMINDERS, [now, null, userId]);
-}
-
-/** Returns undefined unless the offer is current and `userId` follows its merchant. */
-export async function findFollowedOffer(db, { subjectId, userId, now }) {
-  const [offer] = await queryRows(
-    db,
-    `${SELECT_CURRENT_OFFERS} AND offers.id = $3
-       AND EXISTS (SELECT FROM follows WHERE user_id = $4 AND merchant_id = merchants.id)`,
-    [now, null, subjectId, userId],
-  );
-  return offer;
 }
 
 /** Returns undefined unless the event is still on `date` and `userId` follows its merchant. */
