@@ -9,6 +9,7 @@ import {
   listCards,
   removeCard,
 } from '../helpers/cards.js';
+import { addCharity, getCharity } from '../helpers/charities.js';
 import {
   findTablesContaining,
   findTablesWithUserId,
@@ -21,6 +22,8 @@ import {
 } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
 import { runQueuedJobs } from '../helpers/jobs.js';
+import { followMerchant } from '../helpers/merchants.js';
+import { updatePrefs } from '../helpers/notifications.js';
 import { ADMIN, requestJson } from '../helpers/requests.js';
 
 const app = await createTestApp();
@@ -33,11 +36,10 @@ function deleteAccount(user) {
 /** A supporter with two 1.20 donations who has used every feature that stores their data. */
 async function createSupporterWithHistory(fields) {
   const user = await signUp(app, fields);
-  const callRoute = (route, body) => requestJson(app, user, route, body);
   const charity = await createCharity(app);
-  await callRoute('POST /charities', { charityId: charity.id });
-  await callRoute(`POST /follows/${merchant.id}`);
-  await callRoute('PATCH /prefs', { pushToken: `push-token-${user.id}` });
+  await addCharity(app, user, charity);
+  await followMerchant(app, user, merchant);
+  await updatePrefs(app, user, { pushToken: `push-token-${user.id}` });
   await postForm(app, '/auth/forgot-password', user);
 
   const cards = [await linkCard(app, user), await linkCard(app, user)];
@@ -52,9 +54,9 @@ async function createSupporterWithHistory(fields) {
   }
   await runQueuedJobs(app);
   await removeCard(app, user, cards[1]);
-  await callRoute('POST /me/verification-email');
+  await requestJson(app, user, 'POST /me/verification-email');
 
-  const claim = await callRoute('POST /donation-claims', {
+  const claim = await requestJson(app, user, 'POST /donation-claims', {
     merchantId: merchant.id,
     cardId: cards[0].id,
     purchaseDate: '2026-11-19',
@@ -127,11 +129,7 @@ test('keeps the total of the charity', async () => {
 
   await deleteAccount(user);
 
-  const { totalCents } = await requestJson(
-    app,
-    ADMIN,
-    `GET /admin/charities/${charity.id}`,
-  );
+  const { totalCents } = await getCharity(app, charity);
   assert.equal(totalCents, 240);
 });
 

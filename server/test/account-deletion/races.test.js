@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { queryRow, runInTransaction } from '../../src/lib/database.js';
+import { runInTransaction } from '../../src/lib/database.js';
 import { createTestApp } from '../helpers/app.js';
 import {
   createCardholder,
@@ -14,22 +14,11 @@ import {
 import { createMerchant, createSupporter } from '../helpers/factories.js';
 import { buildPurchase, importTransactions } from '../helpers/feeds.js';
 import { runQueuedJobs } from '../helpers/jobs.js';
+import { waitForBlockedQueries } from '../helpers/locks.js';
 import { requestJson } from '../helpers/requests.js';
-import { waitUntil } from '../helpers/wait.js';
 
 const app = await createTestApp();
 const merchant = await createMerchant(app);
-
-function waitForBlockedQueries(expectedCount) {
-  return waitUntil(async () => {
-    const { count } = await queryRow(
-      app.pool,
-      `SELECT count(*) FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-    return count >= expectedCount;
-  });
-}
 
 /** Blocks the first operation at its write to `table` until the second one waits for it. */
 async function overlapOperations(table, operations) {
@@ -38,7 +27,7 @@ async function overlapOperations(table, operations) {
     await client.query(`LOCK TABLE ${table} IN SHARE MODE`);
     for (const startOperation of operations) {
       results.push(startOperation());
-      await waitForBlockedQueries(results.length);
+      await waitForBlockedQueries(app, results.length);
     }
   });
   return Promise.all(results);

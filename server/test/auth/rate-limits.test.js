@@ -9,7 +9,7 @@ import {
 } from '../helpers/auth.js';
 import { findTablesContaining } from '../helpers/database-scan.js';
 import { createSupporter } from '../helpers/factories.js';
-import { sendRequest } from '../helpers/requests.js';
+import { getSortedStatusCodes, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp({ environment: { AUTH_RATE_LIMIT: '2' } });
 
@@ -88,8 +88,7 @@ test('holds for concurrent attempts on two instances', async testContext => {
     ),
   );
 
-  const statusCodes = responses.map(response => response.statusCode);
-  assert.deepEqual(statusCodes.sort(), [400, 400, 429, 429]);
+  assert.deepEqual(getSortedStatusCodes(responses), [400, 400, 429, 429]);
 });
 
 test('shares the sign-in limit with the deletion page', async () => {

@@ -13,7 +13,11 @@ import {
 } from '../helpers/auth.js';
 import { findTablesContaining } from '../helpers/database-scan.js';
 import { runTask } from '../helpers/jobs.js';
-import { requestJson, sendRequest } from '../helpers/requests.js';
+import {
+  getSortedStatusCodes,
+  requestJson,
+  sendRequest,
+} from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -51,8 +55,7 @@ test('starts one session from concurrent exchanges of one code', async () => {
 
   const responses = await Promise.all([exchangeCode(code), exchangeCode(code)]);
 
-  const statusCodes = responses.map(response => response.statusCode);
-  assert.deepEqual(statusCodes.sort(), [201, 400]);
+  assert.deepEqual(getSortedStatusCodes(responses), [201, 400]);
 });
 
 test('refuses a code after 2 minutes', async () => {
@@ -111,4 +114,10 @@ test('deletes only the expired sessions, codes and counters', async () => {
     tokenCount: 0,
     counterCount: 2,
   });
+});
+
+test('forbids caching an authenticated response', async () => {
+  const { headers } = await sendRequest(app, await signUp(app), 'GET /me');
+
+  assert.equal(headers['cache-control'], 'no-store');
 });

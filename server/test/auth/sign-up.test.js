@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { findCredentials } from '../../src/modules/users/repository.js';
 import { createTestApp } from '../helpers/app.js';
 import {
@@ -9,7 +10,7 @@ import {
   postForm,
   signUp,
 } from '../helpers/auth.js';
-import { requestJson } from '../helpers/requests.js';
+import { getSortedStatusCodes, requestJson } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -102,12 +103,9 @@ test('refuses an email that has an account in another case', async () => {
 test('creates one account from concurrent sign-ups with one email', async () => {
   const { email } = buildAccount();
 
-  const responses = await Promise.all(
-    Array.from({ length: 3 }, () => postSignUp({ email })),
-  );
+  const responses = await Promise.all(times(3, () => postSignUp({ email })));
 
-  const statusCodes = responses.map(response => response.statusCode);
-  assert.deepEqual(statusCodes.sort(), [303, 409, 409]);
+  assert.deepEqual(getSortedStatusCodes(responses), [303, 409, 409]);
 });
 
 test('refuses a codeChallenge that is not an S256 digest', async () => {

@@ -10,7 +10,7 @@ import {
 } from '../helpers/cards.js';
 import { createMerchant, createSupporter } from '../helpers/factories.js';
 import { runTask } from '../helpers/jobs.js';
-import { requestJson } from '../helpers/requests.js';
+import { listInbox } from '../helpers/notifications.js';
 
 const FEBRUARY_2028 = { expMonth: 2, expYear: 2028 };
 
@@ -31,7 +31,7 @@ async function listCardStatuses(user) {
 }
 
 async function listNotificationTypes(user) {
-  const { items } = await requestJson(app, user, 'GET /notifications');
+  const items = await listInbox(app, user);
   return items.map(notification => notification.type);
 }
 

@@ -18,13 +18,20 @@ import { requestJson, sendRequest } from '../helpers/requests.js';
 const app = await createTestApp();
 const merchant = await createMerchant(app);
 
-test('detaches a removed card and leaves it out of the list', async () => {
+test('leaves a removed card out of the list', async () => {
+  const { user, card } = await createCardholder(app);
+
+  await removeCard(app, user, card);
+
+  assert.deepEqual(await listCards(app, user), []);
+});
+
+test('detaches a removed card', async () => {
   const { user, card } = await createCardholder(app);
 
   await removeCard(app, user, card);
   await runQueuedJobs(app);
 
-  assert.deepEqual(await listCards(app, user), []);
   assert.equal(
     app.paymentProvider.isAttached(card.providerPaymentMethodId),
     false,

@@ -6,12 +6,12 @@ import { queryRows } from '../../src/lib/database.js';
 import { createTestApp } from '../helpers/app.js';
 import { addCharity, updateCharity } from '../helpers/charities.js';
 import { createCharity, createSupporter } from '../helpers/factories.js';
-import { requestJson, sendRequest } from '../helpers/requests.js';
+import { listItems, sendRequest } from '../helpers/requests.js';
 
 // Concurrent switches need a clock that moves between them.
 const app = await createTestApp({ clock: systemClock });
 
-async function createSupporterOfTwo() {
+async function createSupporterWithTwoCharities() {
   const user = await createSupporter(app);
   const first = await addCharity(app, user, await createCharity(app));
   const second = await addCharity(app, user, await createCharity(app));
@@ -23,12 +23,12 @@ function sendSwitchRequest(user, charity) {
 }
 
 async function listActiveIds(user) {
-  const { items } = await requestJson(app, user, 'GET /charities');
+  const items = await listItems(app, user, '/charities');
   return items.filter(charity => charity.isActive).map(charity => charity.id);
 }
 
 test('switches the active charity', async () => {
-  const { user, second } = await createSupporterOfTwo();
+  const { user, second } = await createSupporterWithTwoCharities();
 
   await sendSwitchRequest(user, second);
 
@@ -36,7 +36,7 @@ test('switches the active charity', async () => {
 });
 
 test('refuses a charity that is not on the list', async () => {
-  const { user } = await createSupporterOfTwo();
+  const { user } = await createSupporterWithTwoCharities();
 
   const response = await sendSwitchRequest(user, await createCharity(app));
 
@@ -44,7 +44,7 @@ test('refuses a charity that is not on the list', async () => {
 });
 
 test('refuses a supported charity that has closed', async () => {
-  const { user, second } = await createSupporterOfTwo();
+  const { user, second } = await createSupporterWithTwoCharities();
   await updateCharity(app, second, { active: false });
 
   const response = await sendSwitchRequest(user, second);
@@ -53,7 +53,7 @@ test('refuses a supported charity that has closed', async () => {
 });
 
 test("switches when the current period started ahead of this instance's clock", async () => {
-  const { user, second } = await createSupporterOfTwo();
+  const { user, second } = await createSupporterWithTwoCharities();
   await app.pool.query(
     `UPDATE active_charity_periods SET starts_at = starts_at + interval '1 hour'
      WHERE user_id = $1`,
@@ -66,7 +66,7 @@ test("switches when the current period started ahead of this instance's clock", 
 });
 
 test('leaves no gap or overlap between periods under concurrent switches', async () => {
-  const { user, first, second } = await createSupporterOfTwo();
+  const { user, first, second } = await createSupporterWithTwoCharities();
 
   const responses = await Promise.all(
     times(20, index => sendSwitchRequest(user, index % 2 ? first : second)),
@@ -85,7 +85,7 @@ test('leaves no gap or overlap between periods under concurrent switches', async
 });
 
 test('keeps an active charity when a switch to one races its removal', async () => {
-  const { user, second } = await createSupporterOfTwo();
+  const { user, second } = await createSupporterWithTwoCharities();
 
   await Promise.all([
     sendSwitchRequest(user, second),

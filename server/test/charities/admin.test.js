@@ -1,12 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
-import { getCharity, updateCharity } from '../helpers/charities.js';
+import {
+  getCharity,
+  listAdminCharities,
+  updateCharity,
+} from '../helpers/charities.js';
 import {
   createCharity,
   createSupporterWithCard,
 } from '../helpers/factories.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import { listInbox } from '../helpers/notifications.js';
+import {
+  ADMIN,
+  getSortedStatusCodes,
+  sendRequest,
+} from '../helpers/requests.js';
 
 const REQUIRED_FIELDS = {
   name: 'Alder Bay',
@@ -85,8 +94,7 @@ test('finds a closed charity by its tax id, with or without the hyphen', async (
     active: false,
   });
 
-  const route = 'GET /admin/charities?query=07-7654321';
-  const { items } = await requestJson(app, ADMIN, route);
+  const items = await listAdminCharities(app, '07-7654321');
 
   assert.deepEqual(
     items.map(charity => charity.id),
@@ -120,8 +128,7 @@ test('refuses one of two concurrent updates that together form a cycle', async (
     sendSuccessorRequest(second, first),
   ]);
 
-  const statusCodes = responses.map(response => response.statusCode);
-  assert.deepEqual(statusCodes.sort(), [200, 409]);
+  assert.deepEqual(getSortedStatusCodes(responses), [200, 409]);
 });
 
 test('notifies a supporter once when their active charity closes', async () => {
@@ -130,7 +137,7 @@ test('notifies a supporter once when their active charity closes', async () => {
   await updateCharity(app, charity, { active: false });
   await updateCharity(app, charity, { active: false });
 
-  const { items } = await requestJson(app, user, 'GET /notifications');
+  const items = await listInbox(app, user);
   assert.deepEqual(
     items.map(notification => notification.type),
     ['charity_closed'],

@@ -18,7 +18,7 @@ const app = await createTestApp();
 
 beforeEach(() => app.clock.setTime('2026-12-30T17:00:00Z'));
 
-async function assertFigures(user, expected, query = '') {
+async function assertCharityFields(user, expected, query = '') {
   const { items } = await requestJson(app, user, `GET /charities${query}`);
   assert.deepEqual(pick(items[0], Object.keys(expected)), expected);
 }
@@ -36,7 +36,7 @@ async function createDonationsAcrossNewYear() {
 test('shows zeros and no goal for a new charity', async () => {
   const { user } = await createSupporterWithCard(app);
 
-  await assertFigures(user, {
+  await assertCharityFields(user, {
     raisedCents: 0,
     raisedSince: null,
     communityTotalCents: 0,
@@ -45,11 +45,11 @@ test('shows zeros and no goal for a new charity', async () => {
   });
 });
 
-test("tells the community's total from the supporter's own", async () => {
+test("separates the community's total from the supporter's own", async () => {
   const { user, charity } = await createPendingDonation(app);
   await createPendingDonation(app, { charity });
 
-  await assertFigures(user, {
+  await assertCharityFields(user, {
     raisedCents: 120,
     communityTotalCents: 240,
     supporterCount: 2,
@@ -60,13 +60,13 @@ test('rounds the goal percent down, so that 100 means reached', async () => {
   const charity = await createCharity(app, { goalCents: 121 });
   const { user } = await createPendingDonation(app, { charity });
 
-  await assertFigures(user, { goalCents: 121, goalPercent: 99 });
+  await assertCharityFields(user, { goalCents: 121, goalPercent: 99 });
 });
 
 test('totals the community for this year and the supporter for all years', async () => {
   const { user } = await createDonationsAcrossNewYear();
 
-  await assertFigures(user, {
+  await assertCharityFields(user, {
     year: 2027,
     communityTotalCents: 300,
     raisedCents: 390,
@@ -77,7 +77,7 @@ test('totals the community for this year and the supporter for all years', async
 test('totals the community for a requested year, net of later refunds', async () => {
   const { user } = await createDonationsAcrossNewYear();
 
-  await assertFigures(user, { communityTotalCents: 90 }, '?year=2026');
+  await assertCharityFields(user, { communityTotalCents: 90 }, '?year=2026');
 });
 
 test('shows admins the total of all years', async () => {

@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import {
-  findCharities,
   getCharity,
   importCharities,
+  listAdminCharities,
 } from '../helpers/charities.js';
 import {
   createCharity,
   createSupporterWithCard,
 } from '../helpers/factories.js';
-import { requestJson } from '../helpers/requests.js';
+import { listInbox } from '../helpers/notifications.js';
 
 const HEADER = 'externalId,name,taxId,city';
 
@@ -26,7 +26,7 @@ test('reads a file as a spreadsheet saves it', async () => {
     'Providence;Café Solidario;10000001;$12,500.5;2903;call back\r',
   ]);
 
-  const [charity] = await findCharities(app, 'cafe solidario');
+  const [charity] = await listAdminCharities(app, 'cafe solidario');
   assert.deepEqual(
     [charity.name, charity.taxId, charity.goalCents, charity.postalCode],
     ['Café Solidario', '010000001', 1250050, '02903'],
@@ -80,7 +80,7 @@ for (const [description, storedId, savedId] of [
   });
 }
 
-test('refuses a row whose taxId fits several charities', async () => {
+test('refuses a row whose taxId matches several charities', async () => {
   await createCharity(app, { externalId: 'east', taxId: '200000006' });
   await createCharity(app, { externalId: 'west', taxId: '200000006' });
 
@@ -113,7 +113,7 @@ test('notifies the supporters of a charity that the file closes', async () => {
     `,Closed,${charity.taxId},Troy,FALSE`,
   ]);
 
-  const { items } = await requestJson(app, user, 'GET /notifications');
+  const items = await listInbox(app, user);
   assert.equal(items[0].type, 'charity_closed');
 });
 
@@ -152,7 +152,7 @@ test('returns the same report from a dry run and stores nothing', async () => {
 
   const dryRunReport = await importCharities(app, lines, '?dryRun=true');
 
-  assert.deepEqual(await findCharities(app, '200000012'), []);
+  assert.deepEqual(await listAdminCharities(app, '200000012'), []);
   assert.deepEqual(dryRunReport, await importCharities(app, lines));
 });
 
@@ -161,5 +161,5 @@ test('creates a charity once under concurrent imports', async () => {
 
   await Promise.all([importRows(row), importRows(row), importRows(row)]);
 
-  assert.equal((await findCharities(app, '200000013')).length, 1);
+  assert.equal((await listAdminCharities(app, '200000013')).length, 1);
 });

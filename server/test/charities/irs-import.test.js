@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { convertToTitleCase } from '../../src/modules/charities/import/irs.js';
 import { createTestApp } from '../helpers/app.js';
 import {
-  findCharities,
+  listAdminCharities,
   getCharity,
   importCharities,
   searchCharityNames,
@@ -71,7 +71,7 @@ test('refuses an IRS file that lacks an eligibility column', async () => {
 test('turns a line break in a name into a space', async () => {
   await importOrganizations({ EIN: '001000011', NAME: '"ALDER\nTRUST"' });
 
-  const [{ name }] = await findCharities(app, '001000011');
+  const [{ name }] = await listAdminCharities(app, '001000011');
   assert.equal(name, 'Alder Trust');
 });
 
@@ -90,7 +90,7 @@ test('makes SORT_NAME searchable', async () => {
 test('imports an organization whose postal code is unknown', async () => {
   await importOrganizations({ EIN: '001000008', ZIP: '00000-0000' });
 
-  const [{ city, postalCode }] = await findCharities(app, '001000008');
+  const [{ city, postalCode }] = await listAdminCharities(app, '001000008');
   assert.deepEqual([city, postalCode], ['E Providence', null]);
 });
 

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { createTestApp } from '../helpers/app.js';
 import { addCharity, updateCharity } from '../helpers/charities.js';
 import { createCharity, createSupporter } from '../helpers/factories.js';
-import { requestJson, sendRequest } from '../helpers/requests.js';
+import { listItems, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
 function createCharities(count) {
-  return Promise.all(Array.from({ length: count }, () => createCharity(app)));
+  return Promise.all(times(count, () => createCharity(app)));
 }
 
 async function createSupporterWithCharities(count) {
@@ -30,7 +31,7 @@ function sendRemoveRequest(user, charity) {
 }
 
 async function listActiveFlags(user) {
-  const { items } = await requestJson(app, user, 'GET /charities');
+  const items = await listItems(app, user, '/charities');
   return items.map(charity => charity.isActive);
 }
 
@@ -135,7 +136,7 @@ test('keeps a closed charity active until its supporter switches', async () => {
 
   await updateCharity(app, charities[0], { active: false });
 
-  const { items } = await requestJson(app, user, 'GET /charities');
+  const items = await listItems(app, user, '/charities');
   assert.equal(items[0].active, false);
   assert.equal(items[0].isActive, true);
 });

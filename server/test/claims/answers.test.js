@@ -3,7 +3,12 @@ import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import { createClaimScenario, fileClaim } from '../helpers/claims.js';
 import { importPurchase } from '../helpers/feeds.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import {
+  ADMIN,
+  listItems,
+  requestJson,
+  sendRequest,
+} from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -21,11 +26,7 @@ test('shows the answer to the supporter', async () => {
 
   await sendAnswer(await fileClaim(app, scenario));
 
-  const { items } = await requestJson(
-    app,
-    scenario.user,
-    'GET /donation-claims',
-  );
+  const items = await listItems(app, scenario.user, '/donation-claims');
   assert.equal(items[0].status, 'answered');
   assert.equal(items[0].answer, 'It was paid with Apple Pay.');
 });
@@ -61,7 +62,7 @@ test('refuses an answer to an unknown claim with 404', async () => {
 test('keeps the answer out of the audit log', async () => {
   await sendAnswer(await fileClaim(app, await createClaimScenario(app)));
 
-  const { items } = await requestJson(app, ADMIN, 'GET /admin/audit-log');
+  const items = await listItems(app, ADMIN, '/admin/audit-log');
 
   assert.equal(items[0].body, null);
 });

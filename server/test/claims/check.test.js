@@ -11,12 +11,8 @@ import {
   createMerchant,
   createSupporter,
 } from '../helpers/factories.js';
-import {
-  buildPurchase,
-  importPurchase,
-  importTransactions,
-} from '../helpers/feeds.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import { importPurchase, importVoidedPurchase } from '../helpers/feeds.js';
+import { sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -146,12 +142,7 @@ test('offers an equal purchase of the next day as similar, not as the match', as
 
 test('ignores the purchases of a voided import', async () => {
   const scenario = await createClaimScenario(app);
-  const { importId } = await importTransactions(app, scenario.merchant, [
-    buildPurchase(app, { card: scenario.card }),
-  ]);
-  await requestJson(app, ADMIN, `POST /admin/feed-imports/${importId}/void`, {
-    reason: 'Wrong file',
-  });
+  await importVoidedPurchase(app, scenario.merchant, { card: scenario.card });
 
   const check = await checkPurchase(app, scenario);
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { createTestApp } from '../helpers/app.js';
 import {
   checkPurchase,
@@ -7,13 +8,16 @@ import {
   fileClaim,
 } from '../helpers/claims.js';
 import { importPurchase } from '../helpers/feeds.js';
-import { requestJson, sendRequest } from '../helpers/requests.js';
+import {
+  getSortedStatusCodes,
+  listItems,
+  sendRequest,
+} from '../helpers/requests.js';
 
 const app = await createTestApp();
 
-async function listClaims(user) {
-  const page = await requestJson(app, user, 'GET /donation-claims');
-  return page.items;
+function listClaims(user) {
+  return listItems(app, user, '/donation-claims');
 }
 
 test('lists a filed claim as open, with its note', async () => {
@@ -60,17 +64,14 @@ test('stores one claim for concurrent requests about one purchase', async () => 
     [1, 2, 3].map(() => sendRequest(app, user, 'POST /donation-claims', body)),
   );
 
-  assert.deepEqual(
-    responses.map(response => response.statusCode).sort(),
-    [201, 409, 409],
-  );
+  assert.deepEqual(getSortedStatusCodes(responses), [201, 409, 409]);
 });
 
 test('allows 10 open claims under concurrent requests', async () => {
   const { user, body } = await createClaimScenario(app);
 
   await Promise.all(
-    Array.from({ length: 15 }, (value, index) =>
+    times(15, index =>
       sendRequest(app, user, 'POST /donation-claims', {
         ...body,
         amountCents: 1000 + index,

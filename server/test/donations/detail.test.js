@@ -1,16 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
-import { advanceDonation, getLatestDonation } from '../helpers/donations.js';
-import { createSupporter } from '../helpers/factories.js';
+import { getLatestDonation } from '../helpers/donations.js';
+import { createFeedScenario, createSupporter } from '../helpers/factories.js';
 import {
-  buildPurchase,
   buildRefund,
   importPurchase,
   importTransactions,
+  importVoidedPurchase,
 } from '../helpers/feeds.js';
-import { createFeedScenario } from '../helpers/ledger.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import { collectBalance } from '../helpers/money-flow.js';
+import { sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -35,7 +35,7 @@ test('lists the match, a partial refund and the settlement in order', async () =
     buildRefund(app, purchase, { amountCents: 1000 }),
   ]);
   app.clock.advance({ days: 1 });
-  await advanceDonation(app, await getLatestDonation(app, user), ['confirmed']);
+  await collectBalance(app, merchant);
 
   const { statusHistory } = await getLatestDonation(app, user);
 
@@ -66,12 +66,7 @@ test('lists the match, a partial refund and the settlement in order', async () =
 
 test('ends the history of a voided donation with the void', async () => {
   const { user, card, merchant } = await createFeedScenario(app);
-  const { importId } = await importTransactions(app, merchant, [
-    buildPurchase(app, { card }),
-  ]);
-  await requestJson(app, ADMIN, `POST /admin/feed-imports/${importId}/void`, {
-    reason: 'Wrong merchant',
-  });
+  await importVoidedPurchase(app, merchant, { card });
 
   const { statusHistory } = await getLatestDonation(app, user);
 

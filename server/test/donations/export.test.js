@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import Papa from 'papaparse';
 import { createTestApp } from '../helpers/app.js';
-import { createCharity } from '../helpers/factories.js';
+import { createCharity, createFeedScenario } from '../helpers/factories.js';
 import {
   buildPurchase,
   importPurchase,
   importTransactions,
 } from '../helpers/feeds.js';
-import { createFeedScenario } from '../helpers/ledger.js';
 import { sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
@@ -63,7 +63,7 @@ test('exports more donations than one page holds', async () => {
   await importTransactions(
     app,
     merchant,
-    Array.from({ length: 150 }, () => buildPurchase(app, { card })),
+    times(150, () => buildPurchase(app, { card })),
   );
 
   assert.equal((await exportDonations(user)).length, 150);

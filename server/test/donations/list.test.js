@@ -6,10 +6,10 @@ import { listDonations } from '../helpers/donations.js';
 import {
   createCharity,
   createEvent,
+  createFeedScenario,
   createSupporter,
 } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
-import { createFeedScenario } from '../helpers/ledger.js';
 import { requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();

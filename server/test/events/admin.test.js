@@ -11,7 +11,11 @@ import {
   importPurchase,
   importTransactions,
 } from '../helpers/feeds.js';
-import { ADMIN, sendRequest } from '../helpers/requests.js';
+import {
+  ADMIN,
+  getSortedStatusCodes,
+  sendRequest,
+} from '../helpers/requests.js';
 
 const YESTERDAY = '2026-11-18';
 const TODAY = '2026-11-19';
@@ -75,10 +79,7 @@ test('concurrent requests create one live event for a date', async () => {
     [1, 2, 3].map(() => postEvent(merchant, TOMORROW)),
   );
 
-  assert.deepEqual(
-    responses.map(response => response.statusCode).sort(),
-    [201, 409, 409],
-  );
+  assert.deepEqual(getSortedStatusCodes(responses), [201, 409, 409]);
 });
 
 test('canceling an event frees its date', async () => {

@@ -5,10 +5,9 @@ import {
   createEvent,
   createMerchant,
   createSupporter,
-  followMerchant,
 } from '../helpers/factories.js';
-import { listAllPages } from '../helpers/merchants.js';
-import { requestJson } from '../helpers/requests.js';
+import { followMerchant } from '../helpers/merchants.js';
+import { listAllPages, listItems } from '../helpers/requests.js';
 
 const HONOLULU = { lat: 21.3, lng: -157.86, timeZone: 'Pacific/Honolulu' };
 
@@ -40,7 +39,7 @@ test("an event carries its merchant's details and the capped rate", async () => 
   const event = await createEvent(app, merchant, { date: '2026-11-20' });
   await followMerchant(app, user, merchant);
 
-  const { items } = await requestJson(app, user, 'GET /events');
+  const items = await listItems(app, user, '/events');
 
   assert.deepEqual(items, [
     {

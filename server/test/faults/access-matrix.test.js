@@ -6,9 +6,8 @@ import {
 } from '../../src/modules/admins/repository.js';
 import { createTestApp } from '../helpers/app.js';
 import { listDonations } from '../helpers/donations.js';
-import { createSupporter } from '../helpers/factories.js';
+import { createFeedScenario, createSupporter } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
-import { createFeedScenario } from '../helpers/ledger.js';
 import { listInbox } from '../helpers/notifications.js';
 import { fillPathParameters, OPERATIONS } from '../helpers/openapi.js';
 import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';

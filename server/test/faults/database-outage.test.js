@@ -8,9 +8,8 @@ import {
 import { startJobRunner } from '../../src/job-runner.js';
 import { requestEmailVerification } from '../../src/modules/auth/service.js';
 import { createTestApp } from '../helpers/app.js';
-import { createSupporter } from '../helpers/factories.js';
+import { createFeedScenario, createSupporter } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
-import { createFeedScenario } from '../helpers/ledger.js';
 import { openStream } from '../helpers/notifications.js';
 import { sendRequest } from '../helpers/requests.js';
 import { waitUntil } from '../helpers/wait.js';

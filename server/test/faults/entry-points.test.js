@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { generateDatabaseUrl } from '../../dev/template-databases.js';
 import { ADMIN_TOKEN, DEMO_SUPPORTER } from '../../dev/test-logins.js';
@@ -27,8 +28,8 @@ test('concurrent migrations of an empty database all succeed', async testContext
   const environment = { DATABASE_URL: await createEmptyDatabase(testContext) };
 
   const results = await Promise.all(
-    Array.from(
-      { length: 3 },
+    times(
+      3,
       () => startProcess(testContext, ['scripts/migrate.js'], environment).exit,
     ),
   );

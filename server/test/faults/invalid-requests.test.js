@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { request } from 'node:http';
-import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { createTestApp } from '../helpers/app.js';
-import { createFeedScenario } from '../helpers/ledger.js';
+import { createFeedScenario } from '../helpers/factories.js';
 import { fillPathParameters, OPERATIONS } from '../helpers/openapi.js';
 import { ADMIN, sendRequest } from '../helpers/requests.js';
 
@@ -85,25 +82,3 @@ for (const operation of finiteOperations) {
     );
   });
 }
-
-test('refuses an upload over 64 MB before any of its body is sent', async testContext => {
-  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
-  const upload = request(`${origin}/feeds/1/transactions`, {
-    method: 'POST',
-    headers: {
-      authorization: `Bearer ${ADMIN.token}`,
-      'content-type': 'text/csv',
-      'content-length': 64 * 1024 * 1024 + 1,
-    },
-  });
-  testContext.after(() => upload.destroy());
-
-  upload.flushHeaders();
-
-  const [response] = await once(upload, 'response');
-  assert.equal(response.statusCode, 413);
-  assert.equal(
-    (await json(response)).message,
-    'The request body exceeds the limit of 64 MB',
-  );
-});

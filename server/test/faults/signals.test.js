@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { systemClock } from '../../src/lib/clock.js';
 import { createTestApp } from '../helpers/app.js';
+import { createFeedScenario } from '../helpers/factories.js';
 import { buildPurchase } from '../helpers/feeds.js';
-import { createFeedScenario, getCharityTotals } from '../helpers/ledger.js';
-import {
-  beginTransaction,
-  waitForBlockedQuery,
-} from '../helpers/notifications.js';
+import { getCharityTotals } from '../helpers/ledger.js';
+import { beginTransaction, waitForBlockedQueries } from '../helpers/locks.js';
 import { isHealthy, postFeed, startApiProcess } from '../helpers/processes.js';
 import { waitUntil } from '../helpers/wait.js';
 
@@ -20,14 +19,12 @@ async function startBlockedImport(testContext) {
   const { merchant, card, charity } = await createFeedScenario(app, {
     cardFields: { expYear: app.clock.now().getFullYear() + 1 },
   });
-  const transactions = Array.from({ length: 3000 }, () =>
-    buildPurchase(app, { card }),
-  );
+  const transactions = times(3000, () => buildPurchase(app, { card }));
   const api = await startApiProcess(testContext, databaseUrl);
   const lockHolder = await beginTransaction(testContext, app);
   await lockHolder.query('LOCK TABLE charity_year_totals');
   const response = postFeed(api, merchant, transactions).catch(error => error);
-  await waitForBlockedQuery(app);
+  await waitForBlockedQueries(app, 1);
   const releaseLock = () => lockHolder.query('ROLLBACK');
   return { api, merchant, charity, transactions, response, releaseLock };
 }

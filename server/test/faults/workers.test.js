@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { requestEmailVerification } from '../../src/modules/auth/service.js';
 import { createTestApp } from '../helpers/app.js';
 import { createSupporter } from '../helpers/factories.js';
@@ -52,9 +53,7 @@ test("another worker runs a killed worker's job once its heartbeat is two minute
 
 test('two workers run each job once', async testContext => {
   const app = await createTestApp({ testContext });
-  const users = await Promise.all(
-    Array.from({ length: 20 }, () => createSupporter(app)),
-  );
+  const users = await Promise.all(times(20, () => createSupporter(app)));
   startWorkerProcess(testContext, app, smtp.smtpUrl);
   startWorkerProcess(testContext, app, smtp.smtpUrl);
   await waitForRowCount(app, 'worker_heartbeats', 2);

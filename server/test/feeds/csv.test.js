@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { createTestApp } from '../helpers/app.js';
-import {
-  createFeedScenario,
-  listLedgerCents,
-  listStoredTransactions,
-} from '../helpers/ledger.js';
+import { createFeedScenario } from '../helpers/factories.js';
+import { listLedgerCents, listStoredTransactions } from '../helpers/ledger.js';
 import { uploadCsv } from '../helpers/requests.js';
 
 const app = await createTestApp();
@@ -51,10 +49,9 @@ for (const [description, csv] of [
 }
 
 test('reads every row of a file that spans many parser chunks', async () => {
-  const rows = Array.from(
-    { length: 5000 },
-    (_, index) =>
-      `"${'note,\n'.repeat(30)}",${ROW.replace('ch_1', `ch_${index}`)}`,
+  const rows = times(
+    5000,
+    index => `"${'note,\n'.repeat(30)}",${ROW.replace('ch_1', `ch_${index}`)}`,
   );
 
   const { body } = await uploadFeed([`Note,${HEADER}`, ...rows].join('\n'));
@@ -124,7 +121,7 @@ test('numbers rows as a spreadsheet does', async () => {
   ]);
 });
 
-test('skips failed and cancelled payments', async () => {
+test('skips failed and canceled payments', async () => {
   const { body } = await uploadFeed(
     [
       HEADER,

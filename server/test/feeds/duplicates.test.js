@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { createTestApp } from '../helpers/app.js';
 import {
+  createFeedScenario,
   createMerchant,
   createSupporterWithCard,
 } from '../helpers/factories.js';
@@ -11,11 +13,7 @@ import {
   importPurchase,
   importTransactions,
 } from '../helpers/feeds.js';
-import {
-  createFeedScenario,
-  getCharityTotals,
-  listLedgerCents,
-} from '../helpers/ledger.js';
+import { getCharityTotals, listLedgerCents } from '../helpers/ledger.js';
 
 const app = await createTestApp();
 
@@ -44,7 +42,7 @@ test('a feedRef repeated in one upload donates on its first amount', async () =>
 
 test('a feedRef repeated in a later chunk of one upload is a duplicate', async () => {
   const merchant = await createMerchant(app);
-  const purchases = Array.from({ length: 5000 }, () => buildPurchase(app));
+  const purchases = times(5000, () => buildPurchase(app));
 
   const report = await importTransactions(app, merchant, [
     ...purchases,
@@ -99,9 +97,7 @@ test('only the merchant and the feedRef identify a purchase', async () => {
 
 test('overlapping concurrent uploads store each purchase once', async () => {
   const { merchant, card, charity } = await createFeedScenario(app);
-  const purchases = Array.from({ length: 500 }, () =>
-    buildPurchase(app, { card }),
-  );
+  const purchases = times(500, () => buildPurchase(app, { card }));
 
   await Promise.all(
     [purchases, purchases.toReversed(), purchases, purchases.toReversed()].map(
@@ -114,9 +110,7 @@ test('overlapping concurrent uploads store each purchase once', async () => {
 
 test("concurrent uploads of different merchants keep a charity's totals exact", async () => {
   const { card, charity } = await createSupporterWithCard(app);
-  const merchants = await Promise.all(
-    Array.from({ length: 6 }, () => createMerchant(app)),
-  );
+  const merchants = await Promise.all(times(6, () => createMerchant(app)));
 
   await Promise.all(
     merchants.map(merchant => importPurchase(app, merchant, { card })),

@@ -2,15 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import { removeCard } from '../helpers/cards.js';
-import { addCharity } from '../helpers/charities.js';
-import { createCharity } from '../helpers/factories.js';
+import { addCharity, switchCharity } from '../helpers/charities.js';
+import { createCharity, createFeedScenario } from '../helpers/factories.js';
 import { buildPurchase, importTransactions } from '../helpers/feeds.js';
 import {
-  createFeedScenario,
   listStoredDonations,
   listStoredTransactions,
 } from '../helpers/ledger.js';
-import { ADMIN, requestJson } from '../helpers/requests.js';
+import { updateMerchant } from '../helpers/merchants.js';
 
 const app = await createTestApp();
 
@@ -30,24 +29,13 @@ async function listUnqualifiedReasons({ merchant }) {
   return transactions.map(transaction => transaction.unqualifiedReason);
 }
 
-function updateMerchant({ merchant }, fields) {
-  return requestJson(
-    app,
-    ADMIN,
-    `PATCH /admin/merchants/${merchant.id}`,
-    fields,
-  );
-}
-
 test('attributes a late purchase to the charity active at occurredAt', async () => {
   const scenario = await createFeedScenario(app);
   const newCharity = await createCharity(app);
   await addCharity(app, scenario.user, newCharity);
 
   await importAroundChange(scenario, () =>
-    requestJson(app, scenario.user, 'PATCH /me', {
-      activeCharityId: newCharity.id,
-    }),
+    switchCharity(app, scenario.user, newCharity),
   );
 
   const donations = await listStoredDonations(app, scenario.merchant);
@@ -61,7 +49,7 @@ test('applies the rate in force at occurredAt', async () => {
   const scenario = await createFeedScenario(app);
 
   await importAroundChange(scenario, () =>
-    updateMerchant(scenario, { rateBps: 100 }),
+    updateMerchant(app, scenario.merchant, { rateBps: 100 }),
   );
 
   const donations = await listStoredDonations(app, scenario.merchant);
@@ -75,7 +63,7 @@ test('a pause stops only later purchases', async () => {
   const scenario = await createFeedScenario(app);
 
   await importAroundChange(scenario, () =>
-    updateMerchant(scenario, { status: 'paused' }),
+    updateMerchant(app, scenario.merchant, { status: 'paused' }),
   );
 
   assert.deepEqual(await listUnqualifiedReasons(scenario), [

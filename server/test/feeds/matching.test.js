@@ -4,12 +4,12 @@ import { createTestApp } from '../helpers/app.js';
 import {
   createCard,
   createEvent,
+  createFeedScenario,
   createMerchant,
   createSupporter,
 } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
 import {
-  createFeedScenario,
   getCharityTotals,
   listLedgerCents,
   listStoredDonations,
@@ -85,7 +85,7 @@ test("a double day ends at the merchant's midnight", async () => {
   );
 });
 
-test('a cancelled event does not double', async () => {
+test('a canceled event does not double', async () => {
   const { merchant, card } = await createFeedScenario(app);
   await createEvent(app, merchant, { date: '2026-11-19', cancelled: true });
 
@@ -106,7 +106,7 @@ test('keeps a qualifying donation that rounds down to 0', async () => {
   assert.equal(donation.donationCents, 0);
 });
 
-test("dates a purchase at 04:30Z on 1 January to the merchant's 31 December", async () => {
+test("dates a purchase at 04:30Z on January 1 to the merchant's December 31", async () => {
   const { merchant, card } = await createFeedScenario(app);
   app.clock.setTime('2027-01-03T17:00:00Z');
 

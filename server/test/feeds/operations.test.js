@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
-import { createMerchant } from '../helpers/factories.js';
+import { createFeedScenario, createMerchant } from '../helpers/factories.js';
 import {
   buildPurchase,
   importPurchase,
   importTransactions,
 } from '../helpers/feeds.js';
 import { runTask } from '../helpers/jobs.js';
-import {
-  createFeedScenario,
-  listStoredTransactions,
-} from '../helpers/ledger.js';
+import { listStoredTransactions } from '../helpers/ledger.js';
 import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();

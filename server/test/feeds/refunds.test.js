@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
+import { createFeedScenario } from '../helpers/factories.js';
 import {
   buildPurchase,
   buildRefund,
@@ -8,7 +9,6 @@ import {
   importTransactions,
 } from '../helpers/feeds.js';
 import {
-  createFeedScenario,
   getCharityTotals,
   listLedgerCents,
   listStoredDonations,

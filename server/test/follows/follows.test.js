@@ -1,11 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
-import {
-  createMerchant,
-  createSupporter,
-  followMerchant,
-} from '../helpers/factories.js';
+import { createMerchant, createSupporter } from '../helpers/factories.js';
+import { followMerchant, unfollowMerchant } from '../helpers/merchants.js';
 import { requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
@@ -19,8 +16,8 @@ test('following is idempotent', async () => {
   const user = await createSupporter(app);
   const merchant = await createMerchant(app);
 
-  await requestJson(app, user, `POST /follows/${merchant.id}`);
-  await requestJson(app, user, `POST /follows/${merchant.id}`);
+  await followMerchant(app, user, merchant);
+  await followMerchant(app, user, merchant);
 
   assert.equal(await isFollowed(user, merchant), true);
 });
@@ -30,8 +27,8 @@ test('unfollowing is idempotent', async () => {
   const merchant = await createMerchant(app);
   await followMerchant(app, user, merchant);
 
-  await requestJson(app, user, `DELETE /follows/${merchant.id}`);
-  await requestJson(app, user, `DELETE /follows/${merchant.id}`);
+  await unfollowMerchant(app, user, merchant);
+  await unfollowMerchant(app, user, merchant);
 
   assert.equal(await isFollowed(user, merchant), false);
 });
@@ -41,11 +38,7 @@ test("unfollowing keeps another supporter's follow", async () => {
   const merchant = await createMerchant(app);
   await followMerchant(app, follower, merchant);
 
-  await requestJson(
-    app,
-    await createSupporter(app),
-    `DELETE /follows/${merchant.id}`,
-  );
+  await unfollowMerchant(app, await createSupporter(app), merchant);
 
   assert.equal(await isFollowed(follower, merchant), true);
 });

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
+import times from 'lodash-es/times.js';
 import { appendCheckDigit } from '../../dev/fake-payments/card-numbers.js';
-import {
-  chooseFirstCharity,
-  createCharity,
-  createSupporter,
-} from './factories.js';
+import { addCharity } from './charities.js';
+import { createCharity, createSupporter } from './factories.js';
 import { buildPurchase, importTransactions } from './feeds.js';
-import { requestJson, sendRequest } from './requests.js';
+import { listItems, requestJson, sendRequest } from './requests.js';
 
 let sequenceNumber = 0;
 
@@ -45,18 +43,15 @@ export async function linkCard(app, user, fields) {
 }
 
 export function linkCards(app, user, cardCount) {
-  return Promise.all(
-    Array.from({ length: cardCount }, () => linkCard(app, user)),
-  );
+  return Promise.all(times(cardCount, () => linkCard(app, user)));
 }
 
 export function removeCard(app, user, card) {
   return requestJson(app, user, `DELETE /cards/${card.id}`);
 }
 
-export async function listCards(app, user) {
-  const { items } = await requestJson(app, user, 'GET /cards');
-  return items;
+export function listCards(app, user) {
+  return listItems(app, user, '/cards');
 }
 
 /** Imports a purchase on `card` at `occurredAt`, and returns whether it made a donation. */
@@ -70,7 +65,7 @@ export async function earnsDonation(app, merchant, fields) {
 /** A supporter with an active charity and one card, linked through the routes with `fields`. */
 export async function createCardholder(app, fields) {
   const user = await createSupporter(app);
-  await chooseFirstCharity(app, user, await createCharity(app));
+  await addCharity(app, user, await createCharity(app));
   const cardNumber = generateCardNumber();
   const card = await linkCard(app, user, { cardNumber, ...fields });
   return { user, card, cardNumber };

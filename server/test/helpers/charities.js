@@ -1,7 +1,11 @@
-import { ADMIN, requestJson, uploadCsv } from './requests.js';
+import { ADMIN, listItems, requestJson, uploadCsv } from './requests.js';
 
 export function addCharity(app, user, charity) {
   return requestJson(app, user, 'POST /charities', { charityId: charity.id });
+}
+
+export function switchCharity(app, user, charity) {
+  return requestJson(app, user, 'PATCH /me', { activeCharityId: charity.id });
 }
 
 export function updateCharity(app, charity, fields) {
@@ -15,8 +19,7 @@ export function getCharity(app, charity) {
 
 /** Returns the names on the first page of results for `query`. */
 export async function searchCharityNames(app, user, query = '') {
-  const route = `GET /charities/search?${new URLSearchParams({ query })}`;
-  const { items } = await requestJson(app, user, route);
+  const items = await listItems(app, user, '/charities/search', { query });
   return items.map(charity => charity.name);
 }
 
@@ -27,7 +30,6 @@ export async function importCharities(app, lines, query = '') {
 }
 
 /** Returns the charities that an admin finds for `query`, newest first. */
-export async function findCharities(app, query) {
-  const route = `GET /admin/charities?${new URLSearchParams({ query })}`;
-  return (await requestJson(app, ADMIN, route)).items;
+export function listAdminCharities(app, query) {
+  return listItems(app, ADMIN, '/admin/charities', { query });
 }

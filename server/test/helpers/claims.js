@@ -1,5 +1,5 @@
 import { getLocalDate } from '../../src/lib/dates.js';
-import { createFeedScenario } from './ledger.js';
+import { createFeedScenario } from './factories.js';
 import { requestJson } from './requests.js';
 
 /** A feed scenario whose card was linked yesterday, with the claim `body` of a 40.00 purchase today. */

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { DateTime } from 'luxon';
 import { insertRow, updateRow } from '../../src/lib/database.js';
 import { generateToken, hashToken } from '../../src/lib/tokens.js';
 
@@ -69,8 +68,8 @@ export async function createSession(app, user) {
   return { ...user, token };
 }
 
-/** Makes `charity` the first, and so the active, charity of `user`. */
-export async function chooseFirstCharity(app, user, charity) {
+/** Unlike POST /charities, this accepts a closed `charity`. */
+async function insertActiveCharity(app, user, charity) {
   const ids = { userId: user.id, charityId: charity.id };
   const now = app.clock.now();
   await insertRow(app.pool, 'supported_charities', { ...ids, addedAt: now });
@@ -94,13 +93,12 @@ export async function createCard(app, user, fields) {
     status: 'active',
     ...fields,
   });
-  const expiryMonth = DateTime.utc(card.expYear, card.expMonth);
   await insertRow(app.pool, 'card_periods', {
     cardId: card.id,
     userId: user.id,
     fingerprint: card.fingerprint,
     startsAt: card.createdAt,
-    expiresOn: expiryMonth.endOf('month').toISODate(),
+    expiresOn: card.expiresOn,
     consentedAt: card.createdAt,
     termsVersion: 'test',
   });
@@ -111,15 +109,19 @@ export async function createCard(app, user, fields) {
 export async function createSupporterWithCard(app, options = {}) {
   const charity = options.charity ?? (await createCharity(app));
   const user = await createSupporter(app, options.userFields);
-  await chooseFirstCharity(app, user, charity);
+  await insertActiveCharity(app, user, charity);
   const card = await createCard(app, user, options.cardFields);
   return { user, card, charity };
 }
 
-export function followMerchant(app, user, merchant) {
-  return insertRow(app.pool, 'follows', {
-    userId: user.id,
-    merchantId: merchant.id,
-    createdAt: app.clock.now(),
+/** A supporter with a card and a charity, and a 3% merchant in Los Angeles. */
+export async function createFeedScenario(
+  app,
+  { merchantFields, ...options } = {},
+) {
+  const merchant = await createMerchant(app, {
+    timeZone: 'America/Los_Angeles',
+    ...merchantFields,
   });
+  return { merchant, ...(await createSupporterWithCard(app, options)) };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ADMIN, requestJson } from './requests.js';
+import { ADMIN, parseSuccess, requestJson, sendRequest } from './requests.js';
 
 /** A feed row for a 40.00 purchase on `card` at the current time. */
 export function buildPurchase(app, { card, ...fields } = {}) {
@@ -37,4 +37,17 @@ export async function importPurchase(app, merchant, fields) {
   const purchase = buildPurchase(app, fields);
   await importTransactions(app, merchant, [purchase]);
   return purchase;
+}
+
+export function sendVoidRequest(app, { importId }) {
+  const route = `POST /admin/feed-imports/${importId}/void`;
+  return sendRequest(app, ADMIN, route, { reason: 'Wrong file' });
+}
+
+/** Uploads one purchase, built from `fields`, and voids its import. */
+export async function importVoidedPurchase(app, merchant, fields) {
+  const report = await importTransactions(app, merchant, [
+    buildPurchase(app, fields),
+  ]);
+  parseSuccess(await sendVoidRequest(app, report));
 }

@@ -1,17 +1,4 @@
 import { queryRow, queryRows } from '../../src/lib/database.js';
-import { createMerchant, createSupporterWithCard } from './factories.js';
-
-/** A supporter with a card and a charity, and a 3% merchant in Los Angeles. */
-export async function createFeedScenario(
-  app,
-  { merchantFields, ...options } = {},
-) {
-  const merchant = await createMerchant(app, {
-    timeZone: 'America/Los_Angeles',
-    ...merchantFields,
-  });
-  return { merchant, ...(await createSupporterWithCard(app, options)) };
-}
 
 export function listStoredDonations(app, merchant) {
   return queryRows(

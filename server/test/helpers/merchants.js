@@ -1,4 +1,4 @@
-import { requestJson } from './requests.js';
+import { ADMIN, requestJson } from './requests.js';
 
 let areaIndex = 0;
 
@@ -17,15 +17,24 @@ export async function listMerchantNames(app, user, query) {
   return items.map(merchant => merchant.name);
 }
 
-/** Follows nextCursor from the first page of `path`, and returns the items of every page. */
-export async function listAllPages(app, caller, path, query) {
-  const items = [];
-  let cursor = '';
-  do {
-    const search = new URLSearchParams({ ...query, cursor });
-    const page = await requestJson(app, caller, `GET ${path}?${search}`);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
+export function updateMerchant(app, merchant, fields) {
+  const route = `PATCH /admin/merchants/${merchant.id}`;
+  return requestJson(app, ADMIN, route, fields);
+}
+
+export function followMerchant(app, user, merchant) {
+  return requestJson(app, user, `POST /follows/${merchant.id}`);
+}
+
+export function unfollowMerchant(app, user, merchant) {
+  return requestJson(app, user, `DELETE /follows/${merchant.id}`);
+}
+
+/** The offer starts today, unless `fields` has `startsOn`. */
+export function createOffer(app, merchant, fields) {
+  return requestJson(app, ADMIN, 'POST /admin/offers', {
+    merchantId: merchant.id,
+    title: 'Free coffee',
+    ...fields,
+  });
 }

@@ -1,6 +1,6 @@
 import { createMerchant, createSupporterWithCard } from './factories.js';
 import { buildRefund, importPurchase, importTransactions } from './feeds.js';
-import { ADMIN, requestJson, sendRequest } from './requests.js';
+import { ADMIN, parseSuccess, requestJson, sendRequest } from './requests.js';
 
 /** A pending donation of 120 cents, from a 40.00 purchase at a new 3% merchant. */
 export async function createPendingDonation(app, options = {}) {
@@ -41,9 +41,8 @@ export function sendSettleAllRequest(app) {
   return sendRequest(app, ADMIN, 'POST /admin/settlements/all');
 }
 
-export function issueSettlement(app, merchant) {
-  const body = { merchantId: merchant.id };
-  return requestJson(app, ADMIN, 'POST /admin/settlements', body);
+export async function issueSettlement(app, merchant) {
+  return parseSuccess(await sendSettlementRequest(app, merchant));
 }
 
 export function paySettlement(app, { id }, paymentReference = 'ACH 1') {
@@ -59,8 +58,8 @@ export function sendBatchRequest(app) {
   return sendRequest(app, ADMIN, 'POST /admin/payout-batches', {});
 }
 
-export function issueBatch(app) {
-  return requestJson(app, ADMIN, 'POST /admin/payout-batches', {});
+export async function issueBatch(app) {
+  return parseSuccess(await sendBatchRequest(app));
 }
 
 export function payBatch(app, { id }, paymentReference = 'Wire 1') {

@@ -1,17 +1,10 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { createInterface } from 'node:readline';
-import { insertRow } from '../../src/lib/database.js';
-import {
-  announceOffer,
-  notifyClaimAnswered,
-} from '../../src/modules/notifications/service.js';
-import {
-  createMerchant,
-  createSupporter,
-  followMerchant,
-} from './factories.js';
-import { requestJson } from './requests.js';
+import { notifyClaimAnswered } from '../../src/modules/notifications/service.js';
+import { createMerchant, createSupporter } from './factories.js';
+import { followMerchant } from './merchants.js';
+import { listItems, requestJson } from './requests.js';
 import { waitUntil } from './wait.js';
 
 /** A supporter with a verified address who follows a new merchant. */
@@ -25,16 +18,8 @@ export async function createFollower(app, { userFields, merchantFields } = {}) {
   return { user, merchant };
 }
 
-/** Inserts an offer that has started, and enqueues its broadcast. */
-export async function publishOffer(app, merchant, fields) {
-  const offer = await insertRow(app.pool, 'offers', {
-    merchantId: merchant.id,
-    title: 'Free coffee',
-    startsOn: '2026-11-01',
-    ...fields,
-  });
-  await announceOffer(app.pool, { offerId: offer.id });
-  return offer;
+export function updatePrefs(app, user, changes) {
+  return requestJson(app, user, 'PATCH /prefs', changes);
 }
 
 /** Inserts, through `db`, a notification that a test can identify by its `claimId`. */
@@ -47,9 +32,8 @@ export function insertNotification(db, user, claimId = 1) {
   });
 }
 
-export async function listInbox(app, user) {
-  const { items } = await requestJson(app, user, 'GET /notifications');
-  return items;
+export function listInbox(app, user) {
+  return listItems(app, user, '/notifications');
 }
 
 /** Opens the event stream of `user` over HTTP, until the test ends. */
@@ -82,22 +66,4 @@ export async function openStream(testContext, app, user, options = {}) {
       waitUntil(() => notifications.length >= count && notifications),
     waitForEnd: () => waitUntil(() => response.complete),
   };
-}
-
-/** Begins a transaction on its own connection, which closes when the test ends. */
-export async function beginTransaction(testContext, app) {
-  const client = await app.pool.connect();
-  testContext.after(() => client.release(true));
-  await client.query('BEGIN');
-  return client;
-}
-
-export function waitForBlockedQuery(app) {
-  return waitUntil(async () => {
-    const { rowCount } = await app.pool.query(
-      `SELECT FROM pg_stat_activity
-       WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-    return rowCount > 0;
-  });
 }

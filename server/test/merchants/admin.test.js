@@ -9,7 +9,9 @@ import {
   buildPurchase,
   importPurchase,
   importTransactions,
+  importVoidedPurchase,
 } from '../helpers/feeds.js';
+import { updateMerchant } from '../helpers/merchants.js';
 import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
 
 const HONOLULU = { lat: 21.3069, lng: -157.8583 };
@@ -28,15 +30,6 @@ function postMerchant(fields) {
     rateBps: 300,
     ...fields,
   });
-}
-
-function patchMerchant(merchant, fields) {
-  return requestJson(
-    app,
-    ADMIN,
-    `PATCH /admin/merchants/${merchant.id}`,
-    fields,
-  );
 }
 
 test('creates an active merchant in the time zone of its coordinates', async () => {
@@ -86,7 +79,11 @@ test('refuses an externalId that another merchant has', async () => {
 });
 
 test('moving into another time zone changes timeZone', async () => {
-  const updated = await patchMerchant(await createMerchant(app), HONOLULU);
+  const updated = await updateMerchant(
+    app,
+    await createMerchant(app),
+    HONOLULU,
+  );
 
   assert.equal(updated.timeZone, 'Pacific/Honolulu');
 });
@@ -94,7 +91,7 @@ test('moving into another time zone changes timeZone', async () => {
 test('correcting the coordinates keeps a given timeZone', async () => {
   const merchant = await createMerchant(app, { timeZone: 'America/Chicago' });
 
-  const updated = await patchMerchant(merchant, { lat: 40.731 });
+  const updated = await updateMerchant(app, merchant, { lat: 40.731 });
 
   assert.equal(updated.timeZone, 'America/Chicago');
 });
@@ -102,7 +99,7 @@ test('correcting the coordinates keeps a given timeZone', async () => {
 test('renaming a paused merchant keeps it paused', async () => {
   const merchant = await createMerchant(app, { status: 'paused' });
 
-  const updated = await patchMerchant(merchant, { name: 'Renamed' });
+  const updated = await updateMerchant(app, merchant, { name: 'Renamed' });
 
   assert.equal(updated.status, 'paused');
 });
@@ -112,7 +109,7 @@ test("a new rate applies from the clock's time of the change", async () => {
   const merchant = await createMerchant(app);
   const earlierPurchase = buildPurchase(app, { card });
   app.clock.advance({ hours: 1 });
-  await patchMerchant(merchant, { rateBps: 100 });
+  await updateMerchant(app, merchant, { rateBps: 100 });
 
   const report = await importTransactions(app, merchant, [
     earlierPurchase,
@@ -125,12 +122,7 @@ test("a new rate applies from the clock's time of the change", async () => {
 test('latestPurchaseAt ignores a voided import', async () => {
   const merchant = await createMerchant(app);
   await importPurchase(app, merchant, { occurredAt: '2026-11-10T12:00:00Z' });
-  const { importId } = await importTransactions(app, merchant, [
-    buildPurchase(app),
-  ]);
-  await requestJson(app, ADMIN, `POST /admin/feed-imports/${importId}/void`, {
-    reason: 'Wrong file',
-  });
+  await importVoidedPurchase(app, merchant);
 
   const { latestPurchaseAt } = await requestJson(
     app,

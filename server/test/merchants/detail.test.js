@@ -8,18 +8,19 @@ import {
   createSupporterWithCard,
 } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import { createOffer } from '../helpers/merchants.js';
+import { requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
-const visitor = await createSupporter(app);
+const supporter = await createSupporter(app);
 
 beforeEach(() => app.clock.setTime('2026-11-19T17:00:00Z'));
 
-function getDetail(merchant, user = visitor) {
+function getDetail(merchant, user = supporter) {
   return requestJson(app, user, `GET /merchants/${merchant.id}`);
 }
 
-test("works the example at the usual rate and at today's", async () => {
+test("calculates the example at the usual rate and at today's", async () => {
   const merchant = await createMerchant(app);
   await createEvent(app, merchant, { date: '2026-11-19' });
 
@@ -43,7 +44,7 @@ test('measures the distance from lat and lng', async () => {
 
   const detail = await requestJson(
     app,
-    visitor,
+    supporter,
     `GET /merchants/${id}?lat=41.73&lng=-73.99`,
   );
 
@@ -77,10 +78,7 @@ test('lists only current offers', async () => {
     { title: 'Future', startsOn: '2026-11-20' },
     { title: 'Canceled', cancelled: true },
   ]) {
-    await requestJson(app, ADMIN, 'POST /admin/offers', {
-      merchantId: merchant.id,
-      ...offer,
-    });
+    await createOffer(app, merchant, offer);
   }
 
   const { offers } = await getDetail(merchant);
@@ -147,7 +145,7 @@ test("the contribution leaves out other supporters' donations", async () => {
 });
 
 test('an unknown merchant is a 404', async () => {
-  const response = await sendRequest(app, visitor, 'GET /merchants/999999');
+  const response = await sendRequest(app, supporter, 'GET /merchants/999999');
 
   assert.equal(response.statusCode, 404);
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { createTestApp } from '../helpers/app.js';
 import { createMerchant, createSupporter } from '../helpers/factories.js';
-import { listAllPages } from '../helpers/merchants.js';
+import { listAllPages } from '../helpers/requests.js';
 
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;

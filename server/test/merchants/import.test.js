@@ -165,7 +165,7 @@ test('an id that lost its leading zeros creates no second merchant', async () =>
   assert.match(report.errors[0].message, /"007" without its leading zeros/);
 });
 
-test('an invalid row costs no other row', async () => {
+test('stores the valid row beside an invalid one', async () => {
   const report = await importRows([
     buildRow({ category: 'bakery' }),
     buildRow(),

@@ -1,19 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import times from 'lodash-es/times.js';
 import { createTestApp } from '../helpers/app.js';
 import {
   createEvent,
   createMerchant,
   createSupporter,
-  followMerchant,
 } from '../helpers/factories.js';
 import {
+  followMerchant,
   generateOrigin,
-  listAllPages,
   listMerchantNames,
   listMerchants,
 } from '../helpers/merchants.js';
-import { requestJson, sendRequest } from '../helpers/requests.js';
+import { listAllPages, requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
 const user = await createSupporter(app);
@@ -40,14 +40,14 @@ test('leaves out a paused merchant', async () => {
 });
 
 test('searches from the saved postal code without lat and lng', async () => {
-  const resident = await createSupporter(app, {
+  const supporter = await createSupporter(app, {
     postalCode: '99546',
     homeLat: 51.874,
     homeLng: -176.634,
   });
   await createMerchant(app, { lat: 51.884, lng: -176.634 });
 
-  const { items, origin } = await listMerchants(app, resident);
+  const { items, origin } = await listMerchants(app, supporter);
 
   assert.equal(items[0].distanceKm.toFixed(3), '1.112');
   assert.deepEqual(origin, {
@@ -142,9 +142,7 @@ test('pages through merchants at an equal distance', async () => {
 
 test('the map gets more merchants than the largest page', async () => {
   const origin = generateOrigin();
-  await Promise.all(
-    Array.from({ length: 120 }, () => createMerchant(app, origin)),
-  );
+  await Promise.all(times(120, () => createMerchant(app, origin)));
 
   const { items } = await requestJson(
     app,

@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
-import {
-  createMerchant,
-  createSupporter,
-  followMerchant,
-} from '../helpers/factories.js';
-import { listAllPages } from '../helpers/merchants.js';
+import { createMerchant, createSupporter } from '../helpers/factories.js';
+import { followMerchant } from '../helpers/merchants.js';
+import { listAllPages } from '../helpers/requests.js';
 
 const app = await createTestApp();
 

@@ -4,12 +4,14 @@ import { updateRow } from '../../src/lib/database.js';
 import { createSecondInstance, createTestApp } from '../helpers/app.js';
 import { createEvent } from '../helpers/factories.js';
 import { runTask } from '../helpers/jobs.js';
+import { unfollowMerchant } from '../helpers/merchants.js';
 import {
   createFollower,
   listInbox,
   openStream,
+  updatePrefs,
 } from '../helpers/notifications.js';
-import { requestJson } from '../helpers/requests.js';
+import { listItems } from '../helpers/requests.js';
 
 const app = await createTestApp();
 const date = '2026-11-21';
@@ -23,9 +25,8 @@ async function createFollowedEvent() {
   return { user, merchant, event: await createEvent(app, merchant, { date }) };
 }
 
-async function listReminders(user) {
-  const page = await requestJson(app, user, 'GET /notifications/reminders');
-  return page.items;
+function listReminders(user) {
+  return listItems(app, user, '/notifications/reminders');
 }
 
 for (const [localTime, expectedCount] of [
@@ -53,9 +54,9 @@ test('states the usual rate and the capped rate', async () => {
   assert.deepEqual([rateBps, effectiveRateBps], [300, 500]);
 });
 
-test('notifies once when two workers run the job', async t => {
+test('notifies once when two workers run the job', async testContext => {
   const { user } = await createFollowedEvent();
-  const workers = [app, await createSecondInstance(app, t)];
+  const workers = [app, await createSecondInstance(app, testContext)];
 
   await Promise.all(
     workers.map(worker => runTask(worker, 'broadcastEvents', { date })),
@@ -64,7 +65,7 @@ test('notifies once when two workers run the job', async t => {
   assert.equal((await listInbox(app, user)).length, 1);
 });
 
-test('streams a broadcast whose recipients exceed one NOTIFY payload', async t => {
+test('streams a broadcast whose recipients exceed one NOTIFY payload', async testContext => {
   const { user, merchant } = await createFollowedEvent();
   await app.pool.query(
     `WITH followers AS (
@@ -75,7 +76,7 @@ test('streams a broadcast whose recipients exceed one NOTIFY payload', async t =
      INSERT INTO follows (user_id, merchant_id, created_at) SELECT id, $1, now() FROM followers`,
     [merchant.id],
   );
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
 
   await runTask(app, 'broadcastEvents', { date });
 
@@ -102,26 +103,26 @@ test("lists a reminder for the merchant's morning", async () => {
 test('lists no reminder with pushDoubleDay off', async () => {
   const { user } = await createFollowedEvent();
 
-  await requestJson(app, user, 'PATCH /prefs', { pushDoubleDay: false });
+  await updatePrefs(app, user, { pushDoubleDay: false });
 
   assert.deepEqual(await listReminders(user), []);
 });
 
 for (const [cause, applyChange] of Object.entries({
-  'the event is cancelled': ({ event }) =>
+  'the event is canceled': ({ event }) =>
     updateRow(app.pool, 'events', event.id, { cancelled: true }),
   'the merchant is paused': ({ merchant }) =>
     updateRow(app.pool, 'merchants', merchant.id, { status: 'paused' }),
   'the supporter unfollows': ({ user, merchant }) =>
-    requestJson(app, user, `DELETE /follows/${merchant.id}`),
+    unfollowMerchant(app, user, merchant),
 })) {
   test(`has no reminder or notification after ${cause}`, async () => {
-    const fixture = await createFollowedEvent();
-    await applyChange(fixture);
+    const scenario = await createFollowedEvent();
+    await applyChange(scenario);
 
     await runTask(app, 'broadcastEvents', { date });
 
-    assert.deepEqual(await listReminders(fixture.user), []);
-    assert.deepEqual(await listInbox(app, fixture.user), []);
+    assert.deepEqual(await listReminders(scenario.user), []);
+    assert.deepEqual(await listInbox(app, scenario.user), []);
   });
 }

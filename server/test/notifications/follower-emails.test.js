@@ -5,10 +5,11 @@ import { createSecondInstance, createTestApp } from '../helpers/app.js';
 import { createSupporterWithCard } from '../helpers/factories.js';
 import { buildPurchase, importTransactions } from '../helpers/feeds.js';
 import { runQueuedJobs, runTask } from '../helpers/jobs.js';
+import { createOffer, unfollowMerchant } from '../helpers/merchants.js';
 import {
   createFollower,
   listInbox,
-  publishOffer,
+  updatePrefs,
 } from '../helpers/notifications.js';
 import { ADMIN, requestJson } from '../helpers/requests.js';
 import { startSmtpServer } from '../helpers/smtp.js';
@@ -38,16 +39,16 @@ function scheduleEvent(merchant) {
 test('emails an offer with emailOffers on', async () => {
   const { user, merchant } = await createFollower(app, { merchantFields });
 
-  await publishOffer(app, merchant);
+  await createOffer(app, merchant);
 
   assert.deepEqual(await listDeliveredSubjects(user), ['Bakery: Free coffee']);
 });
 
 test('emails no offer or event with emailOffers off', async () => {
   const { user, merchant } = await createFollower(app);
-  await requestJson(app, user, 'PATCH /prefs', { emailOffers: false });
+  await updatePrefs(app, user, { emailOffers: false });
 
-  await publishOffer(app, merchant);
+  await createOffer(app, merchant);
   await scheduleEvent(merchant);
 
   assert.deepEqual(await listDeliveredSubjects(user), []);
@@ -58,7 +59,7 @@ test('emails no offer to an unverified address', async () => {
     userFields: { emailVerifiedAt: null },
   });
 
-  await publishOffer(app, merchant);
+  await createOffer(app, merchant);
 
   assert.deepEqual(await listDeliveredSubjects(user), []);
 });
@@ -66,7 +67,7 @@ test('emails no offer to an unverified address', async () => {
 test('keeps markup and a line break in an offer title as text', async () => {
   const { user, merchant } = await createFollower(app, { merchantFields });
 
-  await publishOffer(app, merchant, { title: '<b>Free</b>\nBcc: coffee' });
+  await createOffer(app, merchant, { title: '<b>Free</b>\nBcc: coffee' });
   await runQueuedJobs(app);
 
   const [message] = smtp.listMessages(user.email);
@@ -85,7 +86,7 @@ for (const [date, expectedCount] of [
 ]) {
   test(`sends ${expectedCount} emails for an offer of November 25 to 30 when the job first runs on ${date}`, async () => {
     const { user, merchant } = await createFollower(app);
-    await publishOffer(app, merchant, {
+    await createOffer(app, merchant, {
       startsOn: '2026-11-25',
       endsOn: '2026-11-30',
     });
@@ -98,10 +99,10 @@ for (const [date, expectedCount] of [
   });
 }
 
-test('emails an offer once when two workers run the job', async t => {
+test('emails an offer once when two workers run the job', async testContext => {
   const { user, merchant } = await createFollower(app, { merchantFields });
-  const workers = [app, await createSecondInstance(app, t)];
-  await publishOffer(app, merchant);
+  const workers = [app, await createSecondInstance(app, testContext)];
+  await createOffer(app, merchant);
 
   await Promise.all(workers.map(worker => runTask(worker, 'broadcastOffers')));
   await Promise.all(workers.map(runQueuedJobs));
@@ -124,34 +125,43 @@ test('announces an event, and again when it moves', async () => {
   ]);
 });
 
-test('imports a feed while SMTP is down, and sends the mail when it returns', async () => {
-  const { user, merchant } = await createFollower(app, { merchantFields });
+test('imports a feed while SMTP is down', async () => {
+  const { merchant } = await createFollower(app);
   const { card } = await createSupporterWithCard(app);
   smtp.setAvailable(false);
-  await publishOffer(app, merchant);
-  assert.deepEqual(await listDeliveredSubjects(user), []);
+  await createOffer(app, merchant);
+  await runQueuedJobs(app);
 
   const report = await importTransactions(app, merchant, [
     buildPurchase(app, { card }),
   ]);
-  smtp.setAvailable(true);
 
   assert.equal(report.donationCount, 1);
+});
+
+test('sends an offer when SMTP recovers', async () => {
+  const { user, merchant } = await createFollower(app, { merchantFields });
+  smtp.setAvailable(false);
+  await createOffer(app, merchant);
+  assert.deepEqual(await listDeliveredSubjects(user), []);
+
+  smtp.setAvailable(true);
+
   assert.deepEqual(await listDeliveredSubjects(user), ['Bakery: Free coffee']);
 });
 
 for (const [cause, applyChange] of Object.entries({
   'the supporter opts out': ({ user }) =>
-    requestJson(app, user, 'PATCH /prefs', { emailOffers: false }),
+    updatePrefs(app, user, { emailOffers: false }),
   'the supporter unfollows': ({ user, merchant }) =>
-    requestJson(app, user, `DELETE /follows/${merchant.id}`),
+    unfollowMerchant(app, user, merchant),
   'the account is deleted': ({ user }) => requestJson(app, user, 'DELETE /me'),
-  'the offer is cancelled': ({ offer }) =>
+  'the offer is canceled': ({ offer }) =>
     updateRow(app.pool, 'offers', offer.id, { cancelled: true }),
 })) {
   test(`discards a queued email when ${cause}`, async () => {
     const { user, merchant } = await createFollower(app);
-    const offer = await publishOffer(app, merchant);
+    const offer = await createOffer(app, merchant);
     await runTask(app, 'broadcastOffers');
 
     await applyChange({ user, merchant, offer });

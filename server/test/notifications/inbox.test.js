@@ -2,17 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import { createSupporter } from '../helpers/factories.js';
-import {
-  beginTransaction,
-  insertNotification,
-  listInbox,
-  waitForBlockedQuery,
-} from '../helpers/notifications.js';
+import { beginTransaction, waitForBlockedQueries } from '../helpers/locks.js';
+import { insertNotification, listInbox } from '../helpers/notifications.js';
 import { requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
-async function createInboxOfThree() {
+async function createThreeNotifications() {
   const user = await createSupporter(app);
   for (const claimId of [1, 2, 3]) {
     await insertNotification(app.pool, user, claimId);
@@ -26,7 +22,7 @@ async function listReadFlags(user) {
 }
 
 test('pages through the inbox, newest first', async () => {
-  const { user } = await createInboxOfThree();
+  const { user } = await createThreeNotifications();
 
   const firstPage = await requestJson(app, user, 'GET /notifications?limit=2');
   const secondPage = await requestJson(
@@ -42,7 +38,7 @@ test('pages through the inbox, newest first', async () => {
 });
 
 test('marks one notification as read', async () => {
-  const { user, middleId } = await createInboxOfThree();
+  const { user, middleId } = await createThreeNotifications();
 
   await requestJson(app, user, `POST /notifications/${middleId}/read`);
 
@@ -50,7 +46,7 @@ test('marks one notification as read', async () => {
 });
 
 test('leaves a notification after throughId unread', async () => {
-  const { user, middleId } = await createInboxOfThree();
+  const { user, middleId } = await createThreeNotifications();
 
   await requestJson(app, user, 'POST /notifications/read', {
     throughId: middleId,
@@ -60,7 +56,7 @@ test('leaves a notification after throughId unread', async () => {
 });
 
 test('counts unread notifications', async () => {
-  const { user, middleId } = await createInboxOfThree();
+  const { user, middleId } = await createThreeNotifications();
   await requestJson(app, user, `POST /notifications/${middleId}/read`);
 
   const body = await requestJson(app, user, 'GET /notifications/unread-count');
@@ -69,7 +65,7 @@ test('counts unread notifications', async () => {
 });
 
 test("returns 404 for another user's notification", async () => {
-  const { middleId } = await createInboxOfThree();
+  const { middleId } = await createThreeNotifications();
 
   const response = await sendRequest(
     app,
@@ -80,9 +76,9 @@ test("returns 404 for another user's notification", async () => {
   assert.equal(response.statusCode, 404);
 });
 
-test('inserts nothing for a user whose deletion commits during the insert', async t => {
+test('inserts nothing for a user whose deletion commits during the insert', async testContext => {
   const user = await createSupporter(app);
-  const deletion = await beginTransaction(t, app);
+  const deletion = await beginTransaction(testContext, app);
   await deletion.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [user.id]);
   await deletion.query(
     'UPDATE users SET deleted_at = now(), email = NULL WHERE id = $1',
@@ -90,7 +86,7 @@ test('inserts nothing for a user whose deletion commits during the insert', asyn
   );
 
   const insert = insertNotification(app.pool, user);
-  await waitForBlockedQuery(app);
+  await waitForBlockedQueries(app, 1);
   await deletion.query('COMMIT');
   await insert;
 

@@ -8,14 +8,15 @@ import {
   createSession,
   createSupporter,
   createSupporterWithCard,
-  followMerchant,
 } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
 import { runTask } from '../helpers/jobs.js';
+import { followMerchant } from '../helpers/merchants.js';
 import {
   insertNotification,
   listInbox,
   openStream,
+  updatePrefs,
 } from '../helpers/notifications.js';
 import { requestJson, sendRequest } from '../helpers/requests.js';
 
@@ -55,12 +56,12 @@ test('has every preference on for a new supporter', async () => {
 
 test('changes only the fields in the request', async () => {
   const user = await createSupporter(app);
-  await requestJson(app, user, 'PATCH /prefs', {
+  await updatePrefs(app, user, {
     emailOffers: false,
     pushToken: 'phone',
   });
 
-  const prefs = await requestJson(app, user, 'PATCH /prefs', {
+  const prefs = await updatePrefs(app, user, {
     pushDonation: false,
   });
 
@@ -90,14 +91,11 @@ test('refuses a preference that is not a boolean', async () => {
 
 test('stores the latest pushToken in the preferences and each in its session', async () => {
   const user = await createSupporter(app);
-  await requestJson(app, user, 'PATCH /prefs', { pushToken: 'first' });
+  await updatePrefs(app, user, { pushToken: 'first' });
 
-  const prefs = await requestJson(
-    app,
-    await createSession(app, user),
-    'PATCH /prefs',
-    { pushToken: 'second' },
-  );
+  const prefs = await updatePrefs(app, await createSession(app, user), {
+    pushToken: 'second',
+  });
 
   assert.equal(prefs.pushToken, 'second');
   assert.deepEqual(
@@ -112,11 +110,11 @@ test('stores the latest pushToken in the preferences and each in its session', a
 
 for (const { preference, type, triggerNotification } of PUSH_TOGGLES) {
   const disablePreference = ({ user }) =>
-    requestJson(app, user, 'PATCH /prefs', { [preference]: false });
+    updatePrefs(app, user, { [preference]: false });
 
-  test(`streams ${type} with ${preference} on`, async t => {
+  test(`streams ${type} with ${preference} on`, async testContext => {
     const supporter = await createSupporterWithCard(app);
-    const stream = await openStream(t, app, supporter.user);
+    const stream = await openStream(testContext, app, supporter.user);
 
     await triggerNotification(supporter);
 
@@ -124,9 +122,9 @@ for (const { preference, type, triggerNotification } of PUSH_TOGGLES) {
     assert.deepEqual([notification.type, notification.isMuted], [type, false]);
   });
 
-  test(`does not stream ${type} with ${preference} off`, async t => {
+  test(`does not stream ${type} with ${preference} off`, async testContext => {
     const supporter = await createSupporterWithCard(app);
-    const stream = await openStream(t, app, supporter.user);
+    const stream = await openStream(testContext, app, supporter.user);
     await disablePreference(supporter);
 
     await triggerNotification(supporter);
@@ -136,9 +134,9 @@ for (const { preference, type, triggerNotification } of PUSH_TOGGLES) {
     assert.equal(notification.type, 'claim_answered');
   });
 
-  test(`streams ${type} as muted with ${preference} off and includeMuted`, async t => {
+  test(`streams ${type} as muted with ${preference} off and includeMuted`, async testContext => {
     const supporter = await createSupporterWithCard(app);
-    const stream = await openStream(t, app, supporter.user, {
+    const stream = await openStream(testContext, app, supporter.user, {
       query: 'includeMuted=true',
     });
     await disablePreference(supporter);

@@ -8,12 +8,11 @@ import {
   createSupporterWithCard,
 } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
+import { beginTransaction, waitForBlockedQueries } from '../helpers/locks.js';
 import {
-  beginTransaction,
   insertNotification,
   listInbox,
   openStream,
-  waitForBlockedQuery,
 } from '../helpers/notifications.js';
 import { requestJson, sendRequest } from '../helpers/requests.js';
 
@@ -24,27 +23,33 @@ async function waitForClaimIds(stream, count) {
   return notifications.map(notification => notification.claimId);
 }
 
-test('sends its headers before any notification exists', async t => {
-  const { response } = await openStream(t, app, await createSupporter(app));
+test('sends its headers before any notification exists', async testContext => {
+  const { response } = await openStream(
+    testContext,
+    app,
+    await createSupporter(app),
+  );
 
   assert.equal(response.headers['content-type'], 'text/event-stream');
 });
 
-test('delivers a donation that another instance recorded', async t => {
+test('delivers a donation that another instance recorded', async testContext => {
   const { user, card } = await createSupporterWithCard(app);
   const merchant = await createMerchant(app, { name: 'Rye & Wren' });
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
 
-  await importPurchase(await createSecondInstance(app, t), merchant, { card });
+  await importPurchase(await createSecondInstance(app, testContext), merchant, {
+    card,
+  });
 
   const [notification] = await stream.waitForNotifications(1);
   assert.equal(notification.merchantName, 'Rye & Wren');
   assert.equal(notification.donationCents, 120);
 });
 
-test('sends a notification as the inbox lists it, under its id', async t => {
+test('sends a notification as the inbox lists it, under its id', async testContext => {
   const user = await createSupporter(app);
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
 
   await insertNotification(app.pool, user);
 
@@ -53,9 +58,9 @@ test('sends a notification as the inbox lists it, under its id', async t => {
   assert.deepEqual(stream.eventIds, [inbox[0].id]);
 });
 
-test("omits another user's notification", async t => {
+test("omits another user's notification", async testContext => {
   const user = await createSupporter(app);
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
 
   await insertNotification(app.pool, await createSupporter(app), 1);
   await insertNotification(app.pool, user, 2);
@@ -63,26 +68,28 @@ test("omits another user's notification", async t => {
   assert.deepEqual(await waitForClaimIds(stream, 1), ['2']);
 });
 
-test('starts after the latest notification without Last-Event-ID', async t => {
+test('starts after the latest notification without Last-Event-ID', async testContext => {
   const user = await createSupporter(app);
   await insertNotification(app.pool, user, 1);
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
 
   await insertNotification(app.pool, user, 2);
 
   assert.deepEqual(await waitForClaimIds(stream, 1), ['2']);
 });
 
-test('starts after afterId', async t => {
+test('starts after afterId', async testContext => {
   const user = await createSupporter(app);
   await insertNotification(app.pool, user, 1);
 
-  const stream = await openStream(t, app, user, { query: 'afterId=0' });
+  const stream = await openStream(testContext, app, user, {
+    query: 'afterId=0',
+  });
 
   assert.deepEqual(await waitForClaimIds(stream, 1), ['1']);
 });
 
-test('resumes after Last-Event-ID, over several batches', async t => {
+test('resumes after Last-Event-ID, over several batches', async testContext => {
   const user = await createSupporter(app);
   await insertNotification(app.pool, user, 1);
   const [lastReceived] = await listInbox(app, user);
@@ -90,7 +97,7 @@ test('resumes after Last-Event-ID, over several batches', async t => {
     await insertNotification(app.pool, user, claimId);
   }
 
-  const stream = await openStream(t, app, user, {
+  const stream = await openStream(testContext, app, user, {
     query: 'afterId=0',
     headers: { 'last-event-id': lastReceived.id },
   });
@@ -99,14 +106,14 @@ test('resumes after Last-Event-ID, over several batches', async t => {
   assert.deepEqual([claimIds[0], claimIds[149]], ['2', '151']);
 });
 
-test('loses nothing when a later transaction is ready to commit first', async t => {
+test('loses nothing when a later transaction is ready to commit first', async testContext => {
   const user = await createSupporter(app);
-  const stream = await openStream(t, app, user);
-  const firstTransaction = await beginTransaction(t, app);
+  const stream = await openStream(testContext, app, user);
+  const firstTransaction = await beginTransaction(testContext, app);
   await insertNotification(firstTransaction, user, 1);
 
   const secondInsert = insertNotification(app.pool, user, 2);
-  await waitForBlockedQuery(app);
+  await waitForBlockedQueries(app, 1);
   await firstTransaction.query('COMMIT');
   await secondInsert;
 
@@ -130,10 +137,14 @@ test('refuses a Last-Event-ID that is not an id', async () => {
   );
 });
 
-test('ends at sign-out while another session keeps receiving', async t => {
+test('ends at sign-out while another session keeps receiving', async testContext => {
   const user = await createSupporter(app);
-  const signedOutStream = await openStream(t, app, user);
-  const otherStream = await openStream(t, app, await createSession(app, user));
+  const signedOutStream = await openStream(testContext, app, user);
+  const otherStream = await openStream(
+    testContext,
+    app,
+    await createSession(app, user),
+  );
 
   await requestJson(app, user, 'DELETE /auth/session');
   await signedOutStream.waitForEnd();
@@ -142,9 +153,9 @@ test('ends at sign-out while another session keeps receiving', async t => {
   assert.deepEqual(await waitForClaimIds(otherStream, 1), ['1']);
 });
 
-test('sends nothing to an expired session', async t => {
+test('sends nothing to an expired session', async testContext => {
   const user = await createSupporter(app);
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
   await app.pool.query(
     'UPDATE sessions SET expires_at = $2 WHERE user_id = $1',
     [user.id, app.clock.now()],
@@ -156,9 +167,9 @@ test('sends nothing to an expired session', async t => {
   assert.deepEqual(stream.notifications, []);
 });
 
-test('delivers after its database connection is terminated', async t => {
+test('delivers after its database connection is terminated', async testContext => {
   const user = await createSupporter(app);
-  const stream = await openStream(t, app, user);
+  const stream = await openStream(testContext, app, user);
   await insertNotification(app.pool, user, 1);
   await stream.waitForNotifications(1);
 
@@ -172,9 +183,13 @@ test('delivers after its database connection is terminated', async t => {
   assert.deepEqual(await waitForClaimIds(stream, 2), ['1', '2']);
 });
 
-test('ends when its instance shuts down', async t => {
-  const instance = await createSecondInstance(app, t);
-  const stream = await openStream(t, instance, await createSupporter(app));
+test('ends when its instance shuts down', async testContext => {
+  const instance = await createSecondInstance(app, testContext);
+  const stream = await openStream(
+    testContext,
+    instance,
+    await createSupporter(app),
+  );
 
   await instance.close();
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import { runQueuedJobs } from '../helpers/jobs.js';
-import { createFollower, publishOffer } from '../helpers/notifications.js';
+import { createOffer } from '../helpers/merchants.js';
+import { createFollower } from '../helpers/notifications.js';
 import { requestJson } from '../helpers/requests.js';
 import { findLink, startSmtpServer } from '../helpers/smtp.js';
 
@@ -17,7 +18,7 @@ const ONE_CLICK_BODIES = {
 
 async function receiveOffer() {
   const { user, merchant } = await createFollower(app);
-  await publishOffer(app, merchant);
+  await createOffer(app, merchant);
   await runQueuedJobs(app);
   const [message] = smtp.listMessages(user.email);
   return { user, message, url: findLink(message, '/unsubscribe').href };

@@ -2,29 +2,25 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import { createMerchant } from '../helpers/factories.js';
+import { createOffer } from '../helpers/merchants.js';
 import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
-async function createOffer(fields) {
-  const merchant = await createMerchant(app);
-  return requestJson(app, ADMIN, 'POST /admin/offers', {
-    merchantId: merchant.id,
-    title: 'Free coffee',
-    ...fields,
-  });
+async function createMerchantOffer(fields) {
+  return createOffer(app, await createMerchant(app), fields);
 }
 
 test("an offer starts on the merchant's today by default", async () => {
   app.clock.setTime('2026-11-20T04:00:00Z');
 
-  const offer = await createOffer();
+  const offer = await createMerchantOffer();
 
   assert.equal(offer.startsOn, '2026-11-19');
 });
 
 test('refuses an endsOn before the stored startsOn', async () => {
-  const offer = await createOffer({ startsOn: '2026-12-01' });
+  const offer = await createMerchantOffer({ startsOn: '2026-12-01' });
 
   const response = await sendRequest(
     app,
@@ -40,7 +36,7 @@ test('refuses an endsOn before the stored startsOn', async () => {
 });
 
 test('a null endsOn removes the end date', async () => {
-  const { id } = await createOffer({ endsOn: '2026-12-31' });
+  const { id } = await createMerchantOffer({ endsOn: '2026-12-31' });
   await requestJson(app, ADMIN, `PATCH /admin/offers/${id}`, { endsOn: null });
 
   const offer = await requestJson(app, ADMIN, `GET /admin/offers/${id}`);
@@ -49,8 +45,8 @@ test('a null endsOn removes the end date', async () => {
 });
 
 test("lists one merchant's offers", async () => {
-  const { merchantId } = await createOffer({ title: 'Listed' });
-  await createOffer({ title: 'Other merchant' });
+  const { merchantId } = await createMerchantOffer({ title: 'Listed' });
+  await createMerchantOffer({ title: 'Other merchant' });
 
   const { items } = await requestJson(
     app,

@@ -18,12 +18,17 @@ const PAGE_URLS = [
 ];
 
 for (const url of PAGE_URLS) {
-  test(`serves ${url} with no cookie, no caching and a strict CSP`, async () => {
+  test(`serves ${url} with no cookie and no caching`, async () => {
     const { statusCode, headers } = await app.inject(url);
 
     assert.equal(statusCode, 200);
     assert.equal(headers['set-cookie'], undefined);
     assert.equal(headers['cache-control'], 'no-store');
+  });
+
+  test(`serves ${url} with a strict CSP`, async () => {
+    const { headers } = await app.inject(url);
+
     assert.match(headers['content-security-policy'], /^default-src 'none';/);
     assert.doesNotMatch(headers['content-security-policy'], /unsafe|https:/);
   });

@@ -5,7 +5,12 @@ import { createMerchant } from '../helpers/factories.js';
 import { importPurchase } from '../helpers/feeds.js';
 import { OPERATIONS } from '../helpers/openapi.js';
 import { startProcess } from '../helpers/processes.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import {
+  ADMIN,
+  listItems,
+  requestJson,
+  sendRequest,
+} from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -21,11 +26,11 @@ async function runTokenCommand(testContext, ...args) {
 }
 
 async function getLatestAuditEntry() {
-  const { items } = await requestJson(app, ADMIN, 'GET /admin/audit-log');
+  const items = await listItems(app, ADMIN, '/admin/audit-log');
   return items[0];
 }
 
-test('a token from the create command opens admin routes', async testContext => {
+test('a token from the create command authorizes admin routes', async testContext => {
   const token = await runTokenCommand(testContext, 'create', 'Ada');
 
   const response = await sendRequest(app, { token }, 'GET /admin/merchants');
@@ -33,7 +38,7 @@ test('a token from the create command opens admin routes', async testContext => 
   assert.equal(response.statusCode, 200);
 });
 
-test('the revoke command ends a token', async testContext => {
+test('the revoke command invalidates a token', async testContext => {
   const token = await runTokenCommand(testContext, 'create', 'Grace');
 
   await runTokenCommand(testContext, 'revoke', 'Grace');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
-import { findCharities, importCharities } from '../helpers/charities.js';
+import { listAdminCharities, importCharities } from '../helpers/charities.js';
 import { createMerchant, createSupporter } from '../helpers/factories.js';
 import { listMerchantNames } from '../helpers/merchants.js';
 import { ADMIN, sendRequest } from '../helpers/requests.js';
@@ -54,5 +54,5 @@ test('reads dryRun without a value as true', async () => {
   const report = await importCharities(app, lines, '?dryRun');
 
   assert.equal(report.createdCount, 1);
-  assert.deepEqual(await findCharities(app, '200000001'), []);
+  assert.deepEqual(await listAdminCharities(app, '200000001'), []);
 });

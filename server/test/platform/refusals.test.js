@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
 import { createSupporter } from '../helpers/factories.js';
 import { ADMIN, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();
+const origin = await app.listen({ host: '127.0.0.1', port: 0 });
 
 test('refuses an unknown route with a code and a message', async () => {
   const response = await sendRequest(app, null, 'GET /missing?token=secret');
@@ -83,12 +87,31 @@ test('refuses a body that is not JSON', async () => {
 });
 
 test('refuses a URL over the header size limit with a code and a message', async () => {
-  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
-
   const response = await fetch(`${origin}/health?query=${'x'.repeat(17_000)}`);
 
   assert.deepEqual(await response.json(), {
     code: 'invalid_request',
     message: 'The URL and headers exceed the limit of 16384 bytes',
   });
+});
+
+test('refuses an upload over 64 MB before any of its body is sent', async testContext => {
+  const upload = request(`${origin}/feeds/1/transactions`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${ADMIN.token}`,
+      'content-type': 'text/csv',
+      'content-length': 64 * 1024 * 1024 + 1,
+    },
+  });
+  testContext.after(() => upload.destroy());
+
+  upload.flushHeaders();
+
+  const [response] = await once(upload, 'response');
+  assert.equal(response.statusCode, 413);
+  assert.equal(
+    (await json(response)).message,
+    'The request body exceeds the limit of 64 MB',
+  );
 });

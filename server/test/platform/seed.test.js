@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { seedDatabaseOnce } from '../../dev/seed/index.js';
 import { DEMO_SUPPORTER } from '../../dev/test-logins.js';
 import { createTestApp } from '../helpers/app.js';
+import { getReconciliation } from '../helpers/money-flow.js';
 import { ADMIN, requestJson } from '../helpers/requests.js';
 
 const app = await createTestApp();
@@ -23,12 +24,8 @@ test('the demo supporter has every status in a year that has just begun', async 
   );
 });
 
-test('the demo books balance', async () => {
-  const { violations } = await requestJson(
-    app,
-    ADMIN,
-    'GET /admin/reconciliation',
-  );
+test('the demo data violates no invariant', async () => {
+  const { violations } = await getReconciliation(app);
 
   assert.deepEqual(violations, []);
 });

@@ -48,7 +48,7 @@ const CORRUPTIONS = [
 ];
 
 /** Pays out one donation in a new database, corrupts `table`, and reconciles. */
-async function reconcileCorruptBooks(testContext, table, assignment) {
+async function reconcileAfterCorruption(testContext, table, assignment) {
   const app = await createTestApp({ testContext });
   await createPaidOutDonation(app);
   await app.pool.query(`ALTER TABLE ${table} DISABLE TRIGGER USER`);
@@ -58,7 +58,7 @@ async function reconcileCorruptBooks(testContext, table, assignment) {
 
 for (const [table, assignment, expectedInvariants] of CORRUPTIONS) {
   test(`is not balanced after UPDATE ${table} SET ${assignment}`, async testContext => {
-    const { isBalanced, violations } = await reconcileCorruptBooks(
+    const { isBalanced, violations } = await reconcileAfterCorruption(
       testContext,
       table,
       assignment,
@@ -73,7 +73,7 @@ for (const [table, assignment, expectedInvariants] of CORRUPTIONS) {
 }
 
 test('names the table and the rows that violate an invariant', async testContext => {
-  const { violations } = await reconcileCorruptBooks(
+  const { violations } = await reconcileAfterCorruption(
     testContext,
     'payout_batches',
     'total_cents = 121',

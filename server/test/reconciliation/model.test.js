@@ -4,10 +4,10 @@ import fc from 'fast-check';
 import pick from 'lodash-es/pick.js';
 import sortBy from 'lodash-es/sortBy.js';
 import { createTestApp } from '../helpers/app.js';
-import { BooksModel } from '../helpers/books-model.js';
 import { getCharity, updateCharity } from '../helpers/charities.js';
 import { listDonations } from '../helpers/donations.js';
-import { importTransactions } from '../helpers/feeds.js';
+import { importTransactions, sendVoidRequest } from '../helpers/feeds.js';
+import { MoneyFlowModel } from '../helpers/money-flow-model.js';
 import {
   getReconciliation,
   payBatch,
@@ -21,7 +21,7 @@ import {
   purchasesArbitrary,
   rowArbitrary,
 } from '../helpers/random-feeds.js';
-import { ADMIN, requestJson, sendRequest } from '../helpers/requests.js';
+import { ADMIN, requestJson } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -30,24 +30,25 @@ const selectRecentItem = (items, index) => selectItem(items.slice(-2), index);
 
 /** Each applies one step to the server and to the model, and compares the outcomes. */
 const COMMANDS = {
-  async uploadFeed(run, { index, rows }) {
-    const merchant = selectItem(run.merchants, index);
-    const built = rows.map(row => buildRandomRow({ ...run, merchant }, row));
-    const feedRows = built.map(({ feedRow }) => feedRow);
+  async uploadFeed(state, { index, rows }) {
+    const merchant = selectItem(state.merchants, index);
+    const builtRows = rows.map(row =>
+      buildRandomRow({ ...state, merchant }, row),
+    );
+    const feedRows = builtRows.map(({ feedRow }) => feedRow);
     const { importId } = await importTransactions(app, merchant, feedRows);
-    run.importIds.push(importId);
-    run.model.importRows({
+    state.importIds.push(importId);
+    state.model.importRows({
       importId,
       merchantId: merchant.id,
-      rows: built.map(({ feedRow, facts }) => ({ ...feedRow, ...facts })),
+      rows: builtRows.map(({ feedRow, facts }) => ({ ...feedRow, ...facts })),
     });
   },
 
   async voidImport({ model, importIds }, { index }) {
     const importId = selectItem(importIds, index);
     if (importId) {
-      const route = `POST /admin/feed-imports/${importId}/void`;
-      const response = await sendRequest(app, ADMIN, route, { reason: 'Test' });
+      const response = await sendVoidRequest(app, { importId });
       assert.equal(response.statusCode, model.voidImport(importId) ? 200 : 409);
     }
   },
@@ -71,10 +72,10 @@ const COMMANDS = {
     }
   },
 
-  async collectBalances(run) {
+  async collectBalances(state) {
     for (const index of [0, 1]) {
-      await COMMANDS.issueSettlement(run, { index });
-      await COMMANDS.paySettlement(run, { index: 1 });
+      await COMMANDS.issueSettlement(state, { index });
+      await COMMANDS.paySettlement(state, { index: 1 });
     }
   },
 
@@ -131,7 +132,7 @@ async function assertBalance(query, expected) {
   }
 }
 
-async function assertSameBooks({ model, merchants, supporters }) {
+async function assertSameBalances({ model, merchants, supporters }) {
   for (const { id } of merchants) {
     const expected = model.getMerchantBalance(id);
     await assertBalance(`merchants?merchantId=${id}`, expected);
@@ -152,19 +153,19 @@ async function assertSameBooks({ model, merchants, supporters }) {
 
 test('agrees with the model to the cent after any sequence of operations', async () => {
   const runSteps = async (purchases, steps) => {
-    // A batch covers every charity, so what the previous run left payable goes first.
+    // A batch covers every charity, so each sequence starts with nothing payable.
     await sendBatchRequest(app);
-    const run = {
+    const state = {
       ...(await createParties(app)),
       purchases,
-      model: new BooksModel(),
+      model: new MoneyFlowModel(),
       importIds: [],
       batches: [],
     };
     for (const step of steps) {
-      await COMMANDS[step.command](run, step);
+      await COMMANDS[step.command](state, step);
     }
-    await assertSameBooks(run);
+    await assertSameBalances(state);
   };
 
   await fc.assert(

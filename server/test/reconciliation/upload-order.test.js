@@ -28,7 +28,7 @@ const DONATION_KEYS = [
 
 const app = await createTestApp();
 
-/** Sends each of `uploads` for new parties, and returns what they then see. */
+/** Sends each of `uploads` for new parties, and returns their donations and totals. */
 async function getOutcome(purchases, uploads) {
   const { supporters, merchants } = await createParties(app);
   const [merchant] = merchants;

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createTestApp } from '../helpers/app.js';
+import { updateMerchant } from '../helpers/merchants.js';
 import {
   createConfirmedDonation,
   createPendingDonation,
   refundPurchase,
   sendSettleAllRequest,
 } from '../helpers/money-flow.js';
-import { ADMIN, requestJson } from '../helpers/requests.js';
 
 const app = await createTestApp();
 
@@ -24,8 +24,7 @@ test('bills more merchants than one transaction takes', async () => {
 
 test('bills a merchant that has since paused', async () => {
   const { merchant } = await createPendingDonation(app);
-  const route = `PATCH /admin/merchants/${merchant.id}`;
-  await requestJson(app, ADMIN, route, { status: 'paused' });
+  await updateMerchant(app, merchant, { status: 'paused' });
 
   const response = await sendSettleAllRequest(app);
 

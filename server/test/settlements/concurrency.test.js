@@ -17,6 +17,7 @@ import {
   sendSettleAllRequest,
   sendSettlementRequest,
 } from '../helpers/money-flow.js';
+import { getSortedStatusCodes } from '../helpers/requests.js';
 
 const app = await createTestApp();
 const secondApp = await createSecondInstance(app, { after });
@@ -30,10 +31,6 @@ beforeEach(async () => {
 /** Runs `callback(instance)` eight times at once, across both instances. */
 function runConcurrently(callback) {
   return Promise.all(times(8, index => callback(index % 2 ? app : secondApp)));
-}
-
-function listStatusCodes(responses) {
-  return responses.map(response => response.statusCode).sort();
 }
 
 async function listStatuses(user) {
@@ -50,7 +47,7 @@ test('bills once under concurrent settlement calls', async () => {
     sendSettlementRequest(instance, merchant),
   );
 
-  assert.deepEqual(listStatusCodes(responses), ONE_SUCCESS);
+  assert.deepEqual(getSortedStatusCodes(responses), ONE_SUCCESS);
 });
 
 test('bills each merchant once under concurrent calls for all merchants', async () => {
@@ -78,7 +75,7 @@ test('issues one batch under concurrent calls', async () => {
 
   const responses = await runConcurrently(sendBatchRequest);
 
-  assert.deepEqual(listStatusCodes(responses), ONE_SUCCESS);
+  assert.deepEqual(getSortedStatusCodes(responses), ONE_SUCCESS);
 });
 
 test('pays out once under concurrent batch payments', async () => {

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { loadStatement } from '../../src/modules/statements/service.js';
+import { buildStatementEmail } from '../../src/modules/statements/views/email.js';
 import { createTestApp } from '../helpers/app.js';
 import { createCharity, createMerchant } from '../helpers/factories.js';
 import { runQueuedJobs } from '../helpers/jobs.js';
+import { updateMerchant } from '../helpers/merchants.js';
 import {
   createPaidOutDonation,
   createPendingDonation,
@@ -38,6 +41,23 @@ test("emails a settlement's PDF and CSV to the merchant", async () => {
   assert.match(message.subject, /^Nearkind merchant statement S-\d+: \$1\.20$/);
   assert.match(pdf.content.toString(), /^%PDF/);
   assert.match(csv.content.toString(), /,40\.00,3,1\.20/);
+});
+
+test('attaches only the PDF of a statement with more than 100,000 lines', async () => {
+  const { id } = await billMerchant();
+  const statement = await loadStatement(app, { typeName: 'settlement', id });
+  const lines = Array(100_001).fill(statement.lines[0]);
+
+  const { attachments, note } = await buildStatementEmail({
+    ...statement,
+    lines,
+  });
+
+  assert.deepEqual(
+    attachments.map(attachment => attachment.contentType),
+    ['application/pdf'],
+  );
+  assert.match(note, /Its CSV file is too large for email/);
 });
 
 test("emails a payout's statement to the charity once", async () => {
@@ -87,8 +107,7 @@ test('emails a statement again, to a contactEmail added later', async () => {
   const contactEmail = generateAddress();
   const { id, merchantId } = await billMerchant();
   await runQueuedJobs(app);
-  const merchantRoute = `PATCH /admin/merchants/${merchantId}`;
-  await requestJson(app, ADMIN, merchantRoute, { contactEmail });
+  await updateMerchant(app, { id: merchantId }, { contactEmail });
 
   await requestJson(app, ADMIN, `POST /admin/settlements/${id}/email`);
 

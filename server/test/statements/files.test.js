@@ -75,12 +75,19 @@ test("keeps names that look like formulas as text in a payout's CSV", async () =
   assert.equal(firstLine, 'Donation,"\'@Home;=1",\'=SUM(A1),1.20');
 });
 
-test("shows the totals and the payment in a settlement's PDF", async () => {
+test("shows the payment in a settlement's PDF", async () => {
   const { settlementPath } = await createStatements();
 
   const [page] = await readPdfPages(settlementPath);
 
   assert.match(page, /Status Paid Nov 19, 2026\nReference ACH 1/);
+});
+
+test("shows the totals in a settlement's PDF", async () => {
+  const { settlementPath } = await createStatements();
+
+  const [page] = await readPdfPages(settlementPath);
+
   assert.match(page, /Total 1 \$40\.00 \$1\.20 -\$0\.30 \$0\.90/);
 });
 

@@ -6,8 +6,8 @@ import {
   createMerchant,
   createSupporter,
   createSupporterWithCard,
-  followMerchant,
 } from '../helpers/factories.js';
+import { followMerchant } from '../helpers/merchants.js';
 import { requestJson, sendRequest } from '../helpers/requests.js';
 
 const app = await createTestApp();

@@ -10,7 +10,7 @@ export function normalizeTaxId(taxId) {
 /**
  * Pairs import `records` with `storedCharities`, each at most once: by
  * externalId, else by taxId. Returns the fields to insert, the fields to update
- * with their `id`, and an error for each record that fits several charities.
+ * with their `id`, and an error for each record that matches several charities.
  */
 export function matchCharities(records, storedCharities) {
   const findCandidates = createCandidateLookup(records, storedCharities);

@@ -2,10 +2,10 @@ import sumBy from 'lodash-es/sumBy.js';
 
 /**
  * An in-memory model of the money flow for property tests. It imports nothing
- * from src/ and keeps no ledger: each purchase remembers how much of its
+ * from src/ and keeps no ledger: each purchase stores how much of its
  * donation has been billed and paid.
  */
-export class BooksModel {
+export class MoneyFlowModel {
   purchases = [];
   refunds = [];
   settlements = [];
@@ -105,8 +105,10 @@ export class BooksModel {
     if (!this.#findPurchase(row.feedRef)) {
       this.purchases.push(row);
     }
-    const refunds = this.#listRefunds(row);
-    if (refundedCents > Math.max(0, ...refunds.map(r => r.cumulativeCents))) {
+    const storedCents = this.#listRefunds(row).map(
+      refund => refund.cumulativeCents,
+    );
+    if (refundedCents > Math.max(0, ...storedCents)) {
       this.refunds.push({
         importId: row.importId,
         originalFeedRef: row.feedRef,
@@ -116,7 +118,7 @@ export class BooksModel {
     }
   }
 
-  /** `stage` is the property in which a donation remembers what was issued for it. */
+  /** `stage` is the property in which a donation stores what was issued for it. */
   #issueDocument(donations, stage) {
     const changedDonations = donations.filter(
       donation => donation[stage]?.cents !== this.#getNetCents(donation),
