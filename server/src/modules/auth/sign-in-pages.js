@@ -20,6 +20,7 @@ const SIGN_UP_FORM = {
   template: 'auth/views/sign-up',
   title: 'Create your account',
   subtitle: 'Shop nearby. Fund what you love.',
+  isFooterHidden: true,
   fields: [DISPLAY_NAME_FIELD, EMAIL_FIELD, NEW_PASSWORD_FIELD],
   hiddenProperties: { codeChallenge: CodeChallenge },
 };

@@ -18,6 +18,7 @@ import { ApiError } from '../../lib/errors.js';
  * @property {string} title
  * @property {string} [subtitle]
  * @property {string} [summary] Lists the form's routes in the OpenAPI document.
+ * @property {boolean} [isFooterHidden] For a template that links the legal pages itself.
  * @property {Field[]} fields
  * @property {object} [hiddenProperties] Schemas of the query parameters that the form posts back.
  */

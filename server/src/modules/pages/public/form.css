@@ -35,7 +35,7 @@
   color: inherit;
   caret-color: var(--text-link);
   /* iOS zooms the page when a focused input is smaller than 16px. */
-  font: 1rem var(--font-family);
+  font: max(1rem, 16px) var(--font-family);
 }
 
 .control input::placeholder {

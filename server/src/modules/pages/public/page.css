@@ -4,6 +4,13 @@
   -webkit-tap-highlight-color: transparent;
 }
 
+/* WKWebView applies the system text size only through its own font keywords. */
+@supports (font: -apple-system-body) and (-webkit-touch-callout: none) {
+  html {
+    font: -apple-system-body;
+  }
+}
+
 body {
   background: var(--surface);
   color: var(--on-surface);
@@ -124,6 +131,7 @@ li + li {
 }
 
 .note {
+  text-wrap: balance;
   color: var(--on-surface-variant);
   text-align: center;
 }
