@@ -42,12 +42,12 @@ function compileBodySchema(validator, schema) {
 
 function compileUrlSchema(validator, schema) {
   const validateValues = validator.compile(schema);
-  const properties = Object.entries(schema.properties);
+  const names = Object.keys(schema.properties);
   return values => {
-    for (const [name, { type }] of properties) {
-      // `?year=` omits year, and `?dryRun` sets dryRun.
+    for (const name of names) {
+      // An empty value is absent, except that a bare `?dryRun` must not store an upload.
       if (values[name] === '') {
-        values[name] = type === 'boolean' ? true : undefined;
+        values[name] = name === 'dryRun' ? true : undefined;
       }
     }
     // Ajv coerces "Infinity" to a number and skips its range; a second pass refuses that number.

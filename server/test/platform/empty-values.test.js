@@ -42,6 +42,7 @@ test('gives an empty query parameter its default', async () => {
     lng: 10,
     radiusKm: '',
     category: '',
+    followed: '',
     limit: '',
   });
 
