@@ -89,6 +89,8 @@ captureState('add-card-offline', async ({ page, openDemo }) => {
 captureState('add-card-form', async ({ page, openDemo }) => {
   await openDemo('/cards/add');
   const form = await openCardForm(page);
+  // Unlike fill, click waits for the spinner that covers the form until its script has run.
+  await form.getByLabel('Card number').click();
   await form.getByLabel('Card number').fill('4000056655665556');
 });
 

@@ -59,6 +59,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.badge,
   },
