@@ -2,12 +2,18 @@ import { setImmediate } from 'node:timers/promises';
 
 const CHUNK_SIZE = 2000;
 
-/** Yields `items` in slices, and lets other requests run between two slices. */
+/** Yields the iterable `items` in arrays, and lets other requests run between two of them. */
 export async function* iterateChunks(items, chunkSize = CHUNK_SIZE) {
-  for (let offset = 0; offset < items.length; offset += chunkSize) {
-    if (offset > 0) {
+  let chunk = [];
+  for (const item of items) {
+    chunk.push(item);
+    if (chunk.length === chunkSize) {
+      yield chunk;
+      chunk = [];
       await setImmediate();
     }
-    yield items.slice(offset, offset + chunkSize);
+  }
+  if (chunk.length > 0) {
+    yield chunk;
   }
 }

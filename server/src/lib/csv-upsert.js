@@ -34,11 +34,8 @@ export const UpsertReport = Type.Object({
  *   `{ rowNumber, fields }` records and returns `{ createdCount, updatedCount, errors }`.
  */
 export async function upsertCsv({ pool, clock }, importer, upload) {
-  const { headers, rows } = await readCsv(upload.csvText, importer.format);
-  const { records, errors } = await parseRecords(pool, importer, {
-    headers,
-    rows,
-  });
+  const csv = await readCsv(upload.csvText, importer.format);
+  const { rowCount, records, errors } = await parseRecords(pool, importer, csv);
   const result = await runInTransaction(
     pool,
     async client => {
@@ -49,10 +46,10 @@ export async function upsertCsv({ pool, clock }, importer, upload) {
   );
   const allErrors = sortBy([...errors, ...result.errors], 'rowNumber');
   return {
-    rowCount: rows.length,
+    rowCount,
     createdCount: result.createdCount,
     updatedCount: result.updatedCount,
-    skippedCount: rows.length - records.length - errors.length,
+    skippedCount: rowCount - records.length - errors.length,
     errorCount: allErrors.length,
     errors: allErrors.slice(0, MAX_REPORT_ENTRY_COUNT),
   };
@@ -75,7 +72,9 @@ async function parseRecords(db, importer, { headers, rows }) {
     }
   };
 
+  let rowCount = 0;
   for await (const chunk of iterateChunks(rows)) {
+    rowCount += chunk.length;
     for (const row of chunk) {
       const error = row.error ?? catchRowError(() => addRecord(row));
       if (error) {
@@ -84,7 +83,7 @@ async function parseRecords(db, importer, { headers, rows }) {
       }
     }
   }
-  return { records, errors };
+  return { rowCount, records, errors };
 }
 
 function catchRowError(callback) {

@@ -1,8 +1,14 @@
 import Papa from 'papaparse';
+import { iterateChunks } from './chunks.js';
 import { findHeader } from './csv-header.js';
-import { assertRowCount, InvalidFileError } from './uploads.js';
+import {
+  assertRowCount,
+  InvalidFileError,
+  MAX_UPLOAD_ROW_COUNT,
+} from './uploads.js';
 
-const CHUNK_CHARACTER_COUNT = 256 * 1024;
+// Also the longest row that is always read.
+const CHUNK_CHARACTER_COUNT = 64 * 1024;
 
 /**
  * Reads an uploaded CSV file.
@@ -10,26 +16,17 @@ const CHUNK_CHARACTER_COUNT = 256 * 1024;
  * `format.columns` maps each field to its header aliases, preferred first.
  * Each of `format.requiredFields` is a field, or an array of which one is enough.
  *
- * Returns `headers`, the file's own header for each field found, and `rows`.
+ * Returns `headers`, the file's own header for each field found, and `rows`, an
+ * iterable that parses on demand, so that a large file's rows are not all in memory.
  * A row is `{ rowNumber, values }` with trimmed strings and no empty ones, or
  * `{ rowNumber, error: { field, message } }`.
  */
 export async function readCsv(fileText, format) {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text, format);
-  const rows = [];
-  const cellCounts = [header.cells.length];
-  await parseRows(text, header.delimiter, (cells, rowNumber) => {
-    if (rowNumber > header.rowNumber && cells.some(cell => cell.trim())) {
-      rows.push(buildRow(cells, rowNumber, header));
-      assertRowCount(rows.length);
-      cellCounts.push(Math.min(cells.length, header.cells.length));
-    }
-  });
-  if (isTruncated(text, cellCounts)) {
-    const message = `The file ends after ${cellCounts.at(-1)} of this row's ${header.cells.length} cells; export it again`;
-    const { rowNumber } = rows.pop();
-    rows.push({ rowNumber, error: { field: 'row', message } });
+  const rows = { [Symbol.iterator]: () => generateRows(text, header) };
+  if (hasMoreLinesThan(text, MAX_UPLOAD_ROW_COUNT + header.rowNumber)) {
+    await assertRowLimit(rows);
   }
   const headers = Object.fromEntries(
     [...header.columnIndexes].map(([field, index]) => [
@@ -38,6 +35,30 @@ export async function readCsv(fileText, format) {
     ]),
   );
   return { headers, rows };
+}
+
+function hasMoreLinesThan(text, lineCount) {
+  return text.trimEnd().split('\n', lineCount + 1).length > lineCount;
+}
+
+/** Empty rows and line breaks inside cells do not count towards the limit. */
+async function assertRowLimit(rows) {
+  let rowCount = 0;
+  for await (const chunk of iterateChunks(rows)) {
+    rowCount += chunk.length;
+    assertRowCount(rowCount);
+  }
+}
+
+function* generateRows(text, header) {
+  for (const { cells, rowNumber, isLast } of parseRecords(text, header)) {
+    if (rowNumber > header.rowNumber && cells.some(cell => cell.trim())) {
+      // A spreadsheet may omit empty cells at the end of a row, but it ends that row with a line break.
+      yield isLast && cells.length < header.cells.length
+        ? buildTruncatedRow(cells, rowNumber, header)
+        : buildRow(cells, rowNumber, header);
+    }
+  }
 }
 
 function buildRow(cells, rowNumber, header) {
@@ -58,41 +79,44 @@ function buildRow(cells, rowNumber, header) {
   return { rowNumber, values };
 }
 
-/** A row may omit its empty last cells, so only a short row without a line break counts. */
-function isTruncated(text, cellCounts) {
-  return !text.endsWith('\n') && cellCounts.at(-1) < cellCounts.at(-2);
+function buildTruncatedRow(cells, rowNumber, header) {
+  const message = `The file ends after ${cells.length} of this row's ${header.cells.length} cells; export it again`;
+  return { rowNumber, error: { field: 'row', message } };
 }
 
-/** Calls `onRow(cells, rowNumber)` for every row, pausing between chunks for other requests. */
-function parseRows(text, delimiter, onRow) {
-  let rowCount = 0;
-  const readChunk = ({ data, errors }) => {
+function* parseRecords(text, { delimiter }) {
+  let rowNumber = 0;
+  for (const { data, errors, meta } of parseChunks(text, delimiter)) {
     const quoteError = errors.find(error => error.row < data.length);
     // A chunk without one complete row lies inside an unclosed quote.
     if (quoteError || data.length === 0) {
       throw new InvalidFileError(
-        `Row ${rowCount + (quoteError?.row ?? 0) + 1} has an unmatched double quote, so the rows after it cannot be read`,
+        `Row ${rowNumber + (quoteError?.row ?? 0) + 1} has an unmatched double quote, so the rows after it cannot be read`,
       );
     }
-    data.forEach((cells, index) => onRow(cells, rowCount + index + 1));
-    rowCount += data.length;
-  };
+    for (const cells of data) {
+      rowNumber += 1;
+      const isLast = meta.cursor === text.length && cells === data.at(-1);
+      yield { cells, rowNumber, isLast };
+    }
+  }
+}
 
-  return new Promise((resolve, reject) => {
-    Papa.parse(text, {
-      delimiter,
-      newline: '\n',
-      chunkSize: CHUNK_CHARACTER_COUNT,
-      complete: resolve,
-      chunk(results, parser) {
-        parser.pause();
-        try {
-          readChunk(results);
-          setImmediate(() => parser.resume());
-        } catch (error) {
-          reject(error);
-        }
-      },
-    });
+/** Papa parses one chunk synchronously in `parse` and in each `resume`, then pauses. */
+function* parseChunks(text, delimiter) {
+  const parsedChunks = [];
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    chunkSize: CHUNK_CHARACTER_COUNT,
+    chunk(results, parser) {
+      parser.pause();
+      parsedChunks.push({ results, parser });
+    },
   });
+  while (parsedChunks.length > 0) {
+    const { results, parser } = parsedChunks.pop();
+    yield results;
+    parser.resume();
+  }
 }

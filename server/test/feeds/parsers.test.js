@@ -117,7 +117,7 @@ test('readCsv reads back any cells, with any delimiter and line ending', async (
         });
         const { rows } = await readCsv(csv, CSV_FORMAT);
         assert.deepEqual(
-          rows.map(({ values }) => [values.name, values.city]),
+          [...rows].map(({ values }) => [values.name, values.city]),
           records,
         );
       },
@@ -130,5 +130,5 @@ test('readCsv reads a file that ends exactly at a chunk boundary', async () => {
 
   const { rows } = await readCsv(csv, CSV_FORMAT);
 
-  assert.equal(rows.length, 32_767);
+  assert.equal([...rows].length, 32_767);
 });

@@ -4,7 +4,6 @@ import { readCsv } from '../../lib/csv.js';
 import {
   assertRowCount,
   InvalidFieldError,
-  MAX_REPORT_ENTRY_COUNT,
   MissingFieldError,
   RowError,
 } from '../../lib/uploads.js';
@@ -16,6 +15,7 @@ import {
   UNPAID_STATUSES,
 } from './columns.js';
 import { readAmount, readCurrency, readReference, readText } from './fields.js';
+import { reportRowError } from './report.js';
 import { SUPPORTED_CURRENCY } from './rules.js';
 import { createTimestampParser } from './timestamps.js';
 
@@ -26,45 +26,17 @@ const REFUNDED_AMOUNT = {
 };
 
 /**
- * Validates an upload row by row. `body` is CSV text or `{ transactions }`.
- * Returns the valid `rows`, and the counts and errors of the others.
+ * A valid purchase or refund row. It is a class because V8 would allocate these
+ * as object literals in its old generation, which raises an import's peak memory.
  */
-export async function parseFeed(body, { timeZone, now }) {
-  const { format, headers, rows: inputRows } = await readInputRows(body);
-  const parseTimestamp = createTimestampParser({
-    timeZone,
-    now,
-    isUtcColumn: /utc/i.test(headers.occurredAt ?? ''),
-  });
-
-  const rows = [];
-  const errors = [];
-  let skippedCount = 0;
-  for await (const chunk of iterateChunks(inputRows)) {
-    for (const inputRow of chunk) {
-      try {
-        if (isUnpaid(inputRow)) {
-          skippedCount += 1;
-        } else {
-          rows.push(parseRow(inputRow, parseTimestamp));
-        }
-      } catch (error) {
-        if (!(error instanceof RowError)) {
-          throw error;
-        }
-        if (errors.length < MAX_REPORT_ENTRY_COUNT) {
-          const { field, message } = error;
-          errors.push({ rowNumber: inputRow.rowNumber, field, message });
-        }
-      }
-    }
+class FeedRow {
+  constructor(commonFields, typeFields) {
+    Object.assign(this, commonFields, typeFields);
   }
-  const rowCount = inputRows.length;
-  const errorCount = rowCount - rows.length - skippedCount;
-  return { format, rows, rowCount, skippedCount, errorCount, errors };
 }
 
-async function readInputRows(body) {
+/** Returns the `format`, `headers` and unvalidated `rows` of `body`: CSV text or `{ transactions }`. */
+export async function readFeed(body) {
   if (typeof body === 'string') {
     return { format: 'csv', ...(await readCsv(body, FEED_CSV_FORMAT)) };
   }
@@ -74,6 +46,40 @@ async function readInputRows(body) {
     values: values ?? {},
   }));
   return { format: 'json', headers: {}, rows };
+}
+
+/** Yields the valid rows of `feed` in chunks, and adds the others to `report`. */
+export async function* parseFeed(feed, { timeZone, now, report }) {
+  const parseTimestamp = createTimestampParser({
+    timeZone,
+    now,
+    isUtcColumn: /utc/i.test(feed.headers.occurredAt ?? ''),
+  });
+  const parsedRows = parseRows(feed.rows, parseTimestamp, report);
+  for await (const chunk of iterateChunks(parsedRows)) {
+    report.rowCount += chunk.length;
+    yield chunk.filter(row => row !== null);
+  }
+}
+
+/** Yields a FeedRow for each of `inputRows`, or null for a skipped or invalid one. */
+function* parseRows(inputRows, parseTimestamp, report) {
+  for (const inputRow of inputRows) {
+    let row = null;
+    try {
+      if (isUnpaid(inputRow)) {
+        report.skippedCount += 1;
+      } else {
+        row = parseRow(inputRow, parseTimestamp);
+      }
+    } catch (error) {
+      if (!(error instanceof RowError)) {
+        throw error;
+      }
+      reportRowError(report, inputRow, error);
+    }
+    yield row;
+  }
 }
 
 function isUnpaid({ values }) {
@@ -107,18 +113,10 @@ function parseRow({ rowNumber, values, error }, parseTimestamp) {
   const { occurredAtMs, localDate } = parseTimestamp(
     readText('occurredAt', values.occurredAt),
   );
-  const row = {
-    rowNumber,
-    type,
-    feedRef,
-    amountCents,
-    occurredAtMs,
-    localDate,
-  };
-  return Object.assign(
-    row,
+  return new FeedRow(
+    { rowNumber, type, feedRef, amountCents, occurredAtMs, localDate },
     type === 'refund'
-      ? readRefundFields(values, row)
+      ? readRefundFields(values, amountCents)
       : readPurchaseFields(values),
   );
 }
@@ -138,7 +136,7 @@ function readType(values) {
   return 'purchase';
 }
 
-function readRefundFields(values, { amountCents }) {
+function readRefundFields(values, amountCents) {
   if (amountCents === 0) {
     throw new InvalidFieldError('amountCents', 'positive in a refund row', 0);
   }

@@ -5,23 +5,30 @@ import { MAX_REPORT_ENTRY_COUNT } from '../../lib/uploads.js';
 import { getEffectiveRateBps } from '../donations/rules.js';
 import { UNQUALIFIED_REASONS } from './rules.js';
 
-export function createReport({ rowCount, skippedCount, errorCount, errors }) {
+export function createReport() {
   return {
-    rowCount,
+    rowCount: 0,
     storedCount: 0,
     donationCount: 0,
     donationCents: 0,
     refundCount: 0,
     duplicateCount: 0,
     conflictCount: 0,
-    skippedCount,
-    errorCount,
+    skippedCount: 0,
+    errorCount: 0,
     unqualifiedCounts: Object.fromEntries(
       UNQUALIFIED_REASONS.map(reason => [reason, 0]),
     ),
     conflicts: [],
-    errors,
+    errors: [],
   };
+}
+
+export function reportRowError(report, { rowNumber }, { field, message }) {
+  report.errorCount += 1;
+  if (report.errors.length < MAX_REPORT_ENTRY_COUNT) {
+    report.errors.push({ rowNumber, field, message });
+  }
 }
 
 export function reportConflict(report, row, fields) {

@@ -1,5 +1,4 @@
 import sumBy from 'lodash-es/sumBy.js';
-import { iterateChunks } from '../../lib/chunks.js';
 import { insertRow, runInTransaction, updateRow } from '../../lib/database.js';
 import { ConflictError } from '../../lib/errors.js';
 import { lockMerchant } from '../../lib/locks.js';
@@ -10,7 +9,7 @@ import { notifyDonationsRecorded } from '../notifications/service.js';
 import { importChunk } from './chunk-import.js';
 import { getFeedImport } from './import-repository.js';
 import { loadMatchingContext } from './matching-context.js';
-import { parseFeed } from './parser.js';
+import { parseFeed, readFeed } from './parser.js';
 import {
   findPurchaseRefundedByImport,
   voidRefunds,
@@ -24,10 +23,7 @@ export async function importFeed(
   { merchantId, body, isDryRun = false },
 ) {
   const merchant = await getMerchant(pool, merchantId);
-  const feed = await parseFeed(body, {
-    timeZone: merchant.timeZone,
-    now: clock.now(),
-  });
+  const feed = await readFeed(body);
   const { importId, report } = await runInTransaction(
     pool,
     async client => {
@@ -45,7 +41,7 @@ async function storeFeed(client, { merchant, feed, now }) {
     format: feed.format,
     createdAt: now,
   });
-  const report = createReport(feed);
+  const report = createReport();
   const importState = {
     merchantId: merchant.id,
     importId,
@@ -56,7 +52,8 @@ async function storeFeed(client, { merchant, feed, now }) {
     donationsById: new Map(),
     latestPurchaseMs: null,
   };
-  for await (const rows of iterateChunks(feed.rows)) {
+  const { timeZone } = merchant;
+  for await (const rows of parseFeed(feed, { timeZone, now, report })) {
     await importChunk(client, importState, rows);
   }
 
