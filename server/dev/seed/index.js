@@ -4,6 +4,7 @@ import { acquireLock } from '../../src/lib/locks.js';
 import { hashToken } from '../../src/lib/tokens.js';
 import { insertAdminToken } from '../../src/modules/admins/repository.js';
 import { createCharity } from '../../src/modules/charities/admin-service.js';
+import { fileClaim } from '../../src/modules/claims/service.js';
 import { followMerchant } from '../../src/modules/follows/service.js';
 import { createMerchant } from '../../src/modules/merchants/service.js';
 import { getDatabaseName } from '../databases.js';
@@ -92,6 +93,14 @@ async function seedDemoData(serverDependencies, now) {
     });
   }
   await createPromotions(dependencies, demo);
+  await fileClaim(dependencies, {
+    userId: supporter.userId,
+    cardId: supporter.cards[0].id,
+    merchantId: merchants[2].id,
+    purchaseDate: today.minus({ days: 2 }).toISODate(),
+    amountCents: 7525,
+    note: 'I may have paid with my phone.',
+  });
 }
 
 /** Creates one entity at a time, so that ids follow the order of `fieldSets`. */
