@@ -50,13 +50,18 @@ async function assertRowLimit(rows) {
   }
 }
 
+/**
+ * A spreadsheet may omit the empty cells that end its rows, so the last row is
+ * truncated only when it has no line break and is shorter than the row before it.
+ */
 function* generateRows(text, header) {
+  let expectedCellCount = header.cells.length;
   for (const { cells, rowNumber, isLast } of parseRecords(text, header)) {
     if (rowNumber > header.rowNumber && cells.some(cell => cell.trim())) {
-      // A spreadsheet may omit empty cells at the end of a row, but it ends that row with a line break.
-      yield isLast && cells.length < header.cells.length
+      yield isLast && cells.length < expectedCellCount
         ? buildTruncatedRow(cells, rowNumber, header)
         : buildRow(cells, rowNumber, header);
+      expectedCellCount = Math.min(cells.length, header.cells.length);
     }
   }
 }
@@ -91,7 +96,7 @@ function* parseRecords(text, { delimiter }) {
     // A chunk without one complete row lies inside an unclosed quote.
     if (quoteError || data.length === 0) {
       throw new InvalidFileError(
-        `Row ${rowNumber + (quoteError?.row ?? 0) + 1} has an unmatched double quote, so the rows after it cannot be read`,
+        `Row ${rowNumber + (quoteError?.row ?? 0) + 1} has an unmatched double quote or is over 64 KB, so the rows after it cannot be read`,
       );
     }
     for (const cells of data) {

@@ -82,6 +82,36 @@ test("lists a refund row that reuses a purchase's feedRef as a conflict", async 
   assert.deepEqual(report.conflicts[0].fields, ['type']);
 });
 
+for (const [storedRef, resentRef] of [
+  ['000123', '123'],
+  ['123', '000123'],
+]) {
+  test(`a purchase stored as ${storedRef} and resent as ${resentRef} is a conflict`, async () => {
+    const merchant = await createMerchant(app);
+    const purchase = await importPurchase(app, merchant, {
+      feedRef: storedRef,
+    });
+
+    const report = await importTransactions(app, merchant, [
+      { ...purchase, feedRef: resentRef },
+    ]);
+
+    assert.equal(report.storedCount, 0);
+    assert.match(report.conflicts[0].message, /leading zeros/);
+  });
+}
+
+test('feedRefs 007 and 7 with different amounts are two purchases', async () => {
+  const merchant = await createMerchant(app);
+  const purchase = await importPurchase(app, merchant, { feedRef: '007' });
+
+  const report = await importTransactions(app, merchant, [
+    { ...purchase, feedRef: '7', amountCents: 900 },
+  ]);
+
+  assert.equal(report.storedCount, 1);
+});
+
 test('only the merchant and the feedRef identify a purchase', async () => {
   const { merchant, card, charity } = await createFeedScenario(app);
   const purchase = buildPurchase(app, { card, feedRef: 'ch_1' });

@@ -1,4 +1,5 @@
 import { recordDonations, refundDonations } from '../ledger/service.js';
+import { findRefsStoredWithOtherZeros } from './leading-zeros.js';
 import { loadCardholders } from './matching-context.js';
 import {
   filterRefundedFeedRefs,
@@ -56,11 +57,20 @@ async function deduplicateRows(client, { merchantId, report }, rows) {
   const feedRefs = rows.map(row => row.feedRef);
   const storedRows = await findStoredRows(client, merchantId, feedRefs);
   const earlierRows = new Map(storedRows.map(row => [row.feedRef, row]));
+  const renumberedRefs = await findRefsStoredWithOtherZeros(
+    client,
+    merchantId,
+    rows,
+  );
   const newRows = [];
   const consistentRows = [];
 
   for (const row of rows) {
     const earlierRow = earlierRows.get(row.feedRef);
+    if (!earlierRow && renumberedRefs.has(row.feedRef)) {
+      reportConflict(report, row, ['feedRef']);
+      continue;
+    }
     if (!earlierRow) {
       earlierRows.set(row.feedRef, row);
       newRows.push(row);

@@ -1,34 +1,23 @@
-import { queryRow, queryRows } from '../../lib/database.js';
-import { NotFoundError } from '../../lib/errors.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { queryRows } from '../../lib/database.js';
+import { getEntity, listNewestFirst } from '../../lib/entities.js';
 
 const SELECT_IMPORTS = `
   SELECT feed_imports.*, merchants.name AS merchant_name
   FROM feed_imports JOIN merchants ON merchants.id = feed_imports.merchant_id`;
 
 export async function getFeedImport(db, importId) {
-  const row = await queryRow(
-    db,
-    `${SELECT_IMPORTS} WHERE feed_imports.id = $1`,
-    [importId],
-  );
-  if (!row) {
-    throw new NotFoundError('Import', importId);
-  }
-  return buildFeedImport(row);
+  const statement = `${SELECT_IMPORTS} WHERE feed_imports.id = $1`;
+  return buildFeedImport(await getEntity(db, 'Import', statement, importId));
 }
 
-export async function listFeedImports(db, { merchantId, cursor, limit }) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+export async function listFeedImports(db, { merchantId, ...page }) {
+  const { items, nextCursor } = await listNewestFirst(
     db,
-    `${SELECT_IMPORTS}
-     WHERE ($1::bigint IS NULL OR merchant_id = $1) AND ($2::bigint IS NULL OR feed_imports.id < $2)
-     ORDER BY feed_imports.id DESC
-     LIMIT $3`,
-    [merchantId, beforeId, limit + 1],
+    `${SELECT_IMPORTS} WHERE $1::bigint IS NULL OR merchant_id = $1`,
+    [merchantId],
+    page,
   );
-  return buildPage(rows.map(buildFeedImport), limit);
+  return { items: items.map(buildFeedImport), nextCursor };
 }
 
 export function listImportsAwaitingErasure(db, createdBefore) {

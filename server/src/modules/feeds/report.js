@@ -38,9 +38,15 @@ export function reportConflict(report, row, fields) {
       rowNumber: row.rowNumber,
       feedRef: row.feedRef,
       fields,
-      message: `An earlier row with this feedRef differs in ${fields.join(', ')}; the earlier row is kept`,
+      message: `${describeConflict(fields)}; the earlier row is kept`,
     });
   }
+}
+
+function describeConflict(fields) {
+  return fields.includes('feedRef')
+    ? 'An earlier row has this amount and feedRef, apart from leading zeros, which spreadsheets drop'
+    : `An earlier row with this feedRef differs in ${fields.join(', ')}`;
 }
 
 /** The stored report omits received values: in a misaligned row, any may be a fingerprint. */

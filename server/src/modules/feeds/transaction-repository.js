@@ -1,5 +1,5 @@
 import { encodeArray, extractColumns, queryRows } from '../../lib/database.js';
-import { buildPage, decodeCursor } from '../../lib/pagination.js';
+import { listNewestFirst } from '../../lib/entities.js';
 
 /**
  * Returns the stored purchases and refund rows that have one of `feedRefs`.
@@ -22,6 +22,18 @@ export function findStoredRows(client, merchantId, feedRefs) {
      ) AS stored`,
     [merchantId, encodeArray(feedRefs)],
   );
+}
+
+/** Returns the length of the merchant's feedRefs that start with 0, or 0 when it has none. */
+export async function findZeroPaddedWidth(client, merchantId) {
+  const [transaction] = await queryRows(
+    client,
+    `SELECT feed_ref FROM transactions
+     WHERE merchant_id = $1 AND feed_ref LIKE '0%' AND NOT is_voided
+     ORDER BY feed_ref LIMIT 1`,
+    [merchantId],
+  );
+  return transaction?.feedRef.length ?? 0;
 }
 
 /** Returns a Map from feedRef to transaction id, for the purchases that qualified. */
@@ -71,12 +83,11 @@ export async function voidTransactions(client, importId) {
 }
 
 /** The feedRef index starts with merchant_id, so a feedRef is looked up once for each merchant. */
-export async function listTransactions(
+export function listTransactions(
   db,
-  { merchantId, importId, feedRef, unqualifiedReason, cursor, limit },
+  { merchantId, importId, feedRef, unqualifiedReason, ...page },
 ) {
-  const [beforeId] = decodeCursor(cursor);
-  const rows = await queryRows(
+  return listNewestFirst(
     db,
     `SELECT transactions.*, donations.id AS donation_id, donations.net_donation_cents,
        donations.status AS donation_status
@@ -87,13 +98,10 @@ export async function listTransactions(
        AND ($3::text IS NULL OR (
          feed_ref = $3 AND transactions.merchant_id = ANY(ARRAY(SELECT id FROM merchants))
        ))
-       AND ($4::text IS NULL OR unqualified_reason = $4)
-       AND ($5::bigint IS NULL OR transactions.id < $5)
-     ORDER BY transactions.id DESC
-     LIMIT $6`,
-    [merchantId, importId, feedRef, unqualifiedReason, beforeId, limit + 1],
+       AND ($4::text IS NULL OR unqualified_reason = $4)`,
+    [merchantId, importId, feedRef, unqualifiedReason],
+    page,
   );
-  return buildPage(rows, limit);
 }
 
 /**
