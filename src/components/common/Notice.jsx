@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, useTheme } from '../../theme';
+import { radii, spacing, tones, useHasLargeText, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -17,6 +17,7 @@ export const Notice = ({
 }) => {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isStacked = useHasLargeText();
   const isAlert = tone === 'danger';
   const defaultIcon = isAlert ? 'alert-circle-outline' : 'information-outline';
   useAnnouncement(isAlert ? message : undefined);
@@ -28,15 +29,17 @@ export const Notice = ({
       {leading ?? (
         <Icon name={icon ?? defaultIcon} size={18} color={foreground} />
       )}
-      <Text
-        role={isAlert ? 'alert' : undefined}
-        variant="caption"
-        color={foreground}
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && <TextLink color={foreground} {...action} />}
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <Text
+          role={isAlert ? 'alert' : undefined}
+          variant="caption"
+          color={foreground}
+          style={!isStacked && styles.message}
+        >
+          {message}
+        </Text>
+        {action && <TextLink color={foreground} {...action} />}
+      </View>
     </View>
   );
 };
@@ -90,6 +93,13 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.input,
   },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  stackedBody: { flex: 1, gap: spacing.xxs },
   message: { flex: 1 },
   footnote: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   centered: { justifyContent: 'center' },

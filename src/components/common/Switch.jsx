@@ -40,7 +40,7 @@ export const Switch = ({ label, isChecked, onChange }) => {
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <Text variant="captionStrong" style={styles.label}>
+      <Text variant="captionStrong" align="right" style={styles.label}>
         {label}
       </Text>
       <SwitchIndicator isChecked={isChecked} />

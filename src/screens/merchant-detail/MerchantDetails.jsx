@@ -15,7 +15,7 @@ import { useFollow } from '../../hooks/useFollow';
 import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
 import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { spacing } from '../../theme';
+import { spacing, useHasLargeText } from '../../theme';
 import { ContributionSection } from './ContributionSection';
 import { EventsSection } from './EventsSection';
 import { MerchantHeader } from './MerchantHeader';
@@ -52,6 +52,7 @@ const DetailSections = ({ detailQuery }) => {
 
 export const MerchantDetails = ({ merchant, detailQuery }) => {
   const { t } = useTranslation('merchants');
+  const isStacked = useHasLargeText();
   const charityName = useActiveCharity().data?.name;
   const { data: profile } = useProfile();
   const { isFollowed, toggleFollow } = useFollow(merchant);
@@ -89,8 +90,8 @@ export const MerchantDetails = ({ merchant, detailQuery }) => {
       )}
       {isWriteDisabled && <OfflineNotice message={disabledMessage} />}
       <DetailSections detailQuery={detailQuery} />
-      <View style={styles.followNote}>
-        <Footnote icon="email-outline" style={styles.footnote}>
+      <View style={!isStacked && styles.followNote}>
+        <Footnote icon="email-outline" style={!isStacked && styles.footnote}>
           {t(isFollowed ? 'detail.followingNote' : 'detail.followNote', {
             context:
               profile?.isEmailVerified === false ? 'unverified' : undefined,
