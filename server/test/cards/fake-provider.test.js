@@ -55,3 +55,19 @@ test('finds the payment method of an earlier run', async () => {
 
   assert.equal(card.customerId, 'cus_earlier');
 });
+
+test('GET /dev/payment-methods/{id} takes the longest id that the fake issues', async () => {
+  const paymentMethodId = await createPaymentMethod(
+    app,
+    await createSupporter(app),
+    { cardNumber: '5555555555554444' },
+  );
+
+  const body = await requestJson(
+    app,
+    null,
+    `GET /dev/payment-methods/${paymentMethodId}`,
+  );
+
+  assert.deepEqual(body, { isAttached: true });
+});
