@@ -46,7 +46,7 @@ const STREAM_SCHEMA = {
 export async function registerPushRoutes(app) {
   await app.register(serverSentEvents, { heartbeatInterval: 25_000 });
   const streamHub = createStreamHub(app);
-  app.addHook('preClose', () => streamHub.close());
+  app.addHook('preClose', () => streamHub.closeStreams());
 
   app.get(
     '/notifications/stream',
@@ -58,13 +58,13 @@ export async function registerPushRoutes(app) {
         return;
       }
       const afterId = reply.sse.lastEventId ?? query.afterId ?? latestId;
-      const unsubscribe = streamHub.subscribe({
+      const removeStream = streamHub.addStream({
         userId,
         sessionId,
         lastId: Math.min(afterId, latestId),
         ...openEventStream(reply, query),
       });
-      reply.sse.onClose(unsubscribe);
+      reply.sse.onClose(removeStream);
     },
   );
 
@@ -92,10 +92,10 @@ function openEventStream(reply, { includeMuted }) {
   // Node and proxies buffer the headers until the first byte of the body.
   reply.raw.write(': connected\n\n');
 
-  const close = () => reply.sse.close();
+  const closeStream = () => reply.sse.close();
   let lastWrite = Promise.resolve();
   return {
-    close,
+    close: closeStream,
     sendNotification(notification) {
       if (notification.isMuted && !includeMuted) {
         return;
@@ -103,7 +103,7 @@ function openEventStream(reply, { includeMuted }) {
       const data = JSON.parse(reply.serializeInput(notification, Notification));
       lastWrite = lastWrite
         .then(() => reply.sse.send({ id: data.id, data }))
-        .catch(close);
+        .catch(closeStream);
     },
   };
 }

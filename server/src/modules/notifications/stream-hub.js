@@ -82,7 +82,7 @@ export function createStreamHub({ config, clock, log }) {
       return;
     }
     log.warn({ err: error }, 'stream refresh failed');
-    await listener.disconnect();
+    await listener.closeConnection();
     await setTimeout(RETRY_DELAY_MS);
     refreshAllUsers();
   }
@@ -91,7 +91,7 @@ export function createStreamHub({ config, clock, log }) {
    * Returns the function that unsubscribes `stream`.
    * @param {{ userId, sessionId, lastId, sendNotification, close }} stream
    */
-  function subscribe(stream) {
+  function addStream(stream) {
     const { userId } = stream;
     const userStreams = streamsByUserId.get(userId) ?? new Set();
     if (isClosed) {
@@ -109,14 +109,14 @@ export function createStreamHub({ config, clock, log }) {
     };
   }
 
-  async function close() {
+  async function closeStreams() {
     isClosed = true;
     clearInterval(timer);
     for (const streams of streamsByUserId.values()) {
       streams.forEach(stream => stream.close());
     }
-    await listener.disconnect();
+    await listener.closeConnection();
   }
 
-  return { subscribe, close };
+  return { addStream, closeStreams };
 }

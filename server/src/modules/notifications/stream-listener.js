@@ -19,7 +19,7 @@ export function createStreamListener({ databaseUrl, onSignal, onDisconnect }) {
     client.on('notification', ({ payload }) => onSignal(payload));
     client.on('error', () => {
       if (connection?.client === client) {
-        disconnect();
+        closeConnection();
         onDisconnect();
       }
     });
@@ -36,11 +36,11 @@ export function createStreamListener({ databaseUrl, onSignal, onDisconnect }) {
     return client;
   }
 
-  async function disconnect() {
+  async function closeConnection() {
     const client = connection?.client;
     connection = null;
     await client?.end();
   }
 
-  return { getClient, disconnect };
+  return { getClient, closeConnection };
 }
