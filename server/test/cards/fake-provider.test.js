@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFakePaymentProvider } from '../../dev/fake-payments/provider.js';
+import { createTestApp } from '../helpers/app.js';
+import { createPaymentMethod } from '../helpers/cards.js';
+import { createSupporter } from '../helpers/factories.js';
+import { requestJson } from '../helpers/requests.js';
 
 async function createSetup(provider) {
   return provider.createSetup(await provider.createCustomer());
@@ -56,7 +60,8 @@ test('finds the payment method of an earlier run', async () => {
   assert.equal(card.customerId, 'cus_earlier');
 });
 
-test('GET /dev/payment-methods/{id} takes the longest id that the fake issues', async () => {
+test('GET /dev/payment-methods/{id} takes the longest id that the fake issues', async testContext => {
+  const app = await createTestApp({ testContext });
   const paymentMethodId = await createPaymentMethod(
     app,
     await createSupporter(app),
