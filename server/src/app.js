@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
-import { createLogger } from './lib/logger.js';
+import { createLogger, RequestLogController } from './lib/logger.js';
 import { importModuleFiles } from './lib/modules.js';
 import { auditWrites } from './plugins/audit-log.js';
 import { requireAdmin, requireSupporter } from './plugins/authentication.js';
@@ -30,6 +30,7 @@ export async function buildApp({
 }) {
   const app = Fastify({
     loggerInstance: log,
+    logController: new RequestLogController(),
     genReqId: () => randomUUID(),
     trustProxy: config.trustedProxies || false,
     frameworkErrors: handleError,

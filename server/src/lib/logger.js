@@ -1,3 +1,4 @@
+import { LogController } from 'fastify';
 import pino from 'pino';
 
 /**
@@ -24,4 +25,22 @@ export function createLogger({ logLevel }, destination) {
     },
     destination,
   );
+}
+
+/** Logs one line for each request, when it completes, in place of Fastify's two. */
+export class RequestLogController extends LogController {
+  incomingRequest() {}
+
+  requestCompleted(error, request, reply) {
+    const fields = {
+      req: request,
+      res: reply,
+      responseTime: reply.elapsedTime,
+    };
+    if (error) {
+      reply.log.error({ ...fields, err: error }, 'request errored');
+    } else {
+      reply.log.info(fields, 'request completed');
+    }
+  }
 }

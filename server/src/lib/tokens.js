@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export function generateToken() {
   return randomBytes(32).toString('base64url');
@@ -6,5 +6,5 @@ export function generateToken() {
 
 /** Tokens hold 256 random bits, so an unsalted SHA-256 digest is safe to store. */
 export function hashToken(token) {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }

@@ -30,10 +30,11 @@ export function registerMonitoring(app) {
   );
   app.decorate('metricsRegistry', registry);
 
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
+    done();
   });
-  app.addHook('onResponse', async (request, reply) => {
+  app.addHook('onResponse', (request, reply, done) => {
     requestDuration
       .labels(
         request.method,
@@ -41,6 +42,7 @@ export function registerMonitoring(app) {
         reply.statusCode,
       )
       .observe(reply.elapsedTime / 1000);
+    done();
   });
 }
 
