@@ -135,3 +135,19 @@ test('pages results without a gap or a repeat', async () => {
   );
   assert.equal(lastPage.nextCursor, null);
 });
+
+test('leaves closed charities out of the results for a common phrase', async testContext => {
+  const ownApp = await createTestApp({ testContext });
+  await ownApp.pool.query(
+    `INSERT INTO charities (name, tax_id, city, active)
+     SELECT 'Ward ' || n || ' Food Bank', n::text, 'Boise', n <> 100 FROM generate_series(100, 400) AS n`,
+  );
+
+  const [firstName] = await searchCharityNames(
+    ownApp,
+    await createSupporter(ownApp),
+    'food bank',
+  );
+
+  assert.equal(firstName, 'Ward 101 Food Bank');
+});
