@@ -64,6 +64,19 @@ test("shows an offer's markup as text", async () => {
   expect(await screen.findByText('<b>Free</b> coffee')).toBeVisible();
 });
 
+test('promises no offer emails when the supporter has turned them off', async () => {
+  const server = createInMemoryServer({
+    merchants: [buildMerchant({ isFollowed: true })],
+  });
+  server.state.prefs.emailOffers = false;
+
+  await renderApp({ server, path: 'merchants/1' });
+
+  expect(
+    await screen.findByText(/You have turned offer emails off/),
+  ).toBeVisible();
+});
+
 test('a paused merchant says so in place of its rate', async () => {
   await renderDetail(buildMerchant({ status: 'paused' }));
 

@@ -1,23 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
-  Footnote,
   GradientScreen,
   OfflineBanner,
   OfflineNotice,
   PromptCard,
   RetryNotice,
   SkeletonList,
-  TextLink,
 } from '../../components/common';
 import { useActiveCharity } from '../../hooks/useCharities';
 import { useFollow } from '../../hooks/useFollow';
 import { useSavedData, useWriteGuard } from '../../hooks/useOffline';
-import { useProfile } from '../../hooks/useProfile';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
-import { spacing, useHasLargeText } from '../../theme';
 import { ContributionSection } from './ContributionSection';
 import { EventsSection } from './EventsSection';
+import { FollowNote } from './FollowNote';
 import { MerchantHeader } from './MerchantHeader';
 import { OffersSection } from './OffersSection';
 import { RateCard } from './RateCard';
@@ -52,9 +48,7 @@ const DetailSections = ({ detailQuery }) => {
 
 export const MerchantDetails = ({ merchant, detailQuery }) => {
   const { t } = useTranslation('merchants');
-  const isStacked = useHasLargeText();
   const charityName = useActiveCharity().data?.name;
-  const { data: profile } = useProfile();
   const { isFollowed, toggleFollow } = useFollow(merchant);
   const { isShowingSavedData, savedAt } = useSavedData(detailQuery);
   const refreshProps = usePullToRefresh(detailQuery);
@@ -90,30 +84,11 @@ export const MerchantDetails = ({ merchant, detailQuery }) => {
       )}
       {isWriteDisabled && <OfflineNotice message={disabledMessage} />}
       <DetailSections detailQuery={detailQuery} />
-      <View style={!isStacked && styles.followNote}>
-        <Footnote icon="email-outline" style={!isStacked && styles.footnote}>
-          {t(isFollowed ? 'detail.followingNote' : 'detail.followNote', {
-            context:
-              profile?.isEmailVerified === false ? 'unverified' : undefined,
-          })}
-        </Footnote>
-        {isFollowed && (
-          <TextLink
-            label={t('detail.unfollow')}
-            disabled={isWriteDisabled}
-            onPress={toggleFollow}
-          />
-        )}
-      </View>
+      <FollowNote
+        isFollowed={isFollowed}
+        disabled={isWriteDisabled}
+        onUnfollow={toggleFollow}
+      />
     </GradientScreen>
   );
 };
-
-const styles = StyleSheet.create({
-  followNote: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-  },
-  footnote: { flex: 1 },
-});
