@@ -11,6 +11,7 @@ export const FORM_PATH = '/dev/card-form';
 // A setup id holds its customer's id, and a payment method id holds its card, so that both
 // still work after a restart.
 const SETUP_ID_PATTERN = /^seti_[0-9a-f]+_(cus_\w+)$/;
+const PAYMENT_METHOD_ID_PATTERN = /^pm_[0-9a-f]+_([\w-]+)$/;
 
 /**
  * An in-memory PaymentProvider. A payment method of an earlier run counts as
@@ -87,16 +88,18 @@ function authorizeCard(cardNumber) {
   return describeCardNumber(cardNumber);
 }
 
-/** The id stays under 100 characters, Fastify's limit for a path parameter. */
+/** Opaque, like the real provider's id, and under Fastify's 100-character limit for a path parameter. */
 function generatePaymentMethodId(card) {
   const { customerId, fingerprint, brand, last4, expMonth, expYear } = card;
   const values = [customerId, fingerprint, brand, last4, expMonth, expYear];
-  return [generateId('pm'), ...values].join('-');
+  return `${generateId('pm')}_${Buffer.from(values.join()).toString('base64url')}`;
 }
 
 function decodeCard(paymentMethodId) {
-  const [, customerId, fingerprint, brand, last4, ...expiry] =
-    paymentMethodId.split('-');
+  const [, encodedValues = ''] =
+    PAYMENT_METHOD_ID_PATTERN.exec(paymentMethodId) ?? [];
+  const values = Buffer.from(encodedValues, 'base64url').toString().split(',');
+  const [customerId, fingerprint, brand, last4, ...expiry] = values;
   const [expMonth, expYear] = expiry.map(Number);
   return expYear
     ? { customerId, fingerprint, brand, last4, expMonth, expYear }
@@ -104,5 +107,5 @@ function decodeCard(paymentMethodId) {
 }
 
 function generateId(prefix) {
-  return `${prefix}_${randomBytes(8).toString('hex')}`;
+  return `${prefix}_${randomBytes(6).toString('hex')}`;
 }
