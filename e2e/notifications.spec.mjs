@@ -1,4 +1,4 @@
-import getPort from 'get-port';
+import { findFreePort } from '../server/dev/ports.js';
 import { startApiProcess } from './helpers/api-process.mjs';
 import { ApiClient, createCardNumber } from './helpers/api.mjs';
 import { submitCardForm } from './helpers/card-form.mjs';
@@ -7,7 +7,7 @@ import { expect, test as baseTest } from './helpers/test.mjs';
 const test = baseTest.extend({
   /** A client of another API process on the same database. */
   secondApi: async ({ playwright }, provide) => {
-    const port = await getPort({ host: '127.0.0.1' });
+    const port = await findFreePort();
     const stopProcess = await startApiProcess({
       port,
       databaseUrl: process.env.E2E_DATABASE_URL,

@@ -2,7 +2,6 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import getPort from 'get-port';
 import { build, preview } from 'vite';
 import {
   createDatabaseIfMissing,
@@ -11,6 +10,7 @@ import {
 } from '../../server/dev/databases.js';
 import { DATABASE_URL } from '../../server/dev/environment.js';
 import { startMailInbox } from '../../server/dev/mail-inbox.js';
+import { findFreePort } from '../../server/dev/ports.js';
 import { startApiProcess } from './api-process.mjs';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -56,8 +56,8 @@ export default async function startServers() {
   if (process.env.PREVIEW_URL) {
     return undefined;
   }
-  process.env.PORT = await getPort({ host: LOOPBACK_ADDRESS });
-  process.env.PREVIEW_PORT = await getPort({ host: LOOPBACK_ADDRESS });
+  process.env.PORT = await findFreePort();
+  process.env.PREVIEW_PORT = await findFreePort();
   process.env.PREVIEW_URL = `http://${LOOPBACK_ADDRESS}:${process.env.PREVIEW_PORT}`;
 
   const cleanups = [];

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import getPort from 'get-port';
 import { DEFAULT_ENVIRONMENT } from '../../dev/environment.js';
+import { findFreePort } from '../../dev/ports.js';
 import { ADMIN } from './requests.js';
 import { waitUntil } from './wait.js';
 
@@ -33,7 +33,7 @@ export function startProcess(testContext, args, environment) {
 
 /** Starts the production API on `databaseUrl` and waits until it is ready. */
 export async function startApiProcess(testContext, databaseUrl) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const origin = `http://127.0.0.1:${port}`;
   const api = startProcess(testContext, ['src/server.js'], {
     DATABASE_URL: databaseUrl,
